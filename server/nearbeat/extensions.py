@@ -1,0 +1,25 @@
+"""Flask extensions, bound to the application by `create_app`."""
+
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import MetaData
+
+metadata = MetaData(
+    naming_convention={
+        "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+        "fk": "fk_%(table_name)s_%(column_0_name)s",
+    }
+)
+
+db = SQLAlchemy(metadata=metadata, session_options={"expire_on_commit": False})
+jwt = JWTManager()
+limiter = Limiter(get_remote_address)
+mail = Mail()
+migrate = Migrate()
+socketio = SocketIO()

@@ -1,0 +1,59 @@
+"""Every API route requires an access token unless it is marked `public`."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any, Literal, TypeVar, cast
+from uuid import UUID
+
+from flask import current_app, g, request
+from flask_jwt_extended import decode_token
+from jwt import PyJWTError
+from werkzeug.local import LocalProxy
+
+from nearbeat.errors import UnauthorizedError
+from nearbeat.services import sessions
+
+View = TypeVar("View", bound=Callable[..., Any])
+
+
+@dataclass(frozen=True)
+class Identity:
+    id: UUID
+    session_id: UUID
+
+
+current_user = cast(Identity, LocalProxy(lambda: g.identity))
+
+
+def public(view: View) -> View:
+    vars(view)["is_public"] = True
+    return view
+
+
+def is_public_endpoint(endpoint: str) -> bool:
+    return bool(vars(current_app.view_functions[endpoint]).get("is_public"))
+
+
+def decode_identity(token: str, token_type: Literal["access", "refresh"]) -> Identity:
+    """Verify the signature, expiry and type of `token`. The caller checks its session."""
+    try:
+        claims = decode_token(token)
+    except PyJWTError as error:
+        raise UnauthorizedError("unauthorized", "The token is expired or invalid.") from error
+    if claims["type"] != token_type:
+        raise UnauthorizedError("unauthorized", f"The token's type is not {token_type}.")
+    return Identity(id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
+
+
+def authenticate_request() -> None:
+    if request.method == "OPTIONS" or is_public_endpoint(str(request.endpoint)):
+        return
+    token = request.headers.get("Authorization", "").removeprefix("Bearer ")
+    identity = decode_identity(token, "access")
+    if not sessions.is_session_active(identity.session_id):
+        raise UnauthorizedError("unauthorized", "The session is revoked.")
+    g.identity = identity
+
+
+def get_user_limit_key() -> str:
+    return str(current_user.id)

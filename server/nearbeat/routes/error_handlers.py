@@ -1,0 +1,61 @@
+"""Turns every failure into an `ErrorResponse`."""
+
+import logging
+
+from apiflask import APIFlask, HTTPError
+from apiflask.types import ResponseReturnValueType
+from flask import request
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+from nearbeat.errors import ApiError
+from nearbeat.schemas.base import ErrorResponse
+
+logger = logging.getLogger(__name__)
+
+HTTP_ERROR_CODES = {
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "request_too_large",
+    422: "validation_failed",
+    429: "rate_limited",
+    500: "internal_error",
+}
+
+
+def build_response(
+    status_code: int, code: str, message: str, fields: dict[str, list[str]] | None = None
+) -> ResponseReturnValueType:
+    return ErrorResponse(code=code, message=message, fields=fields).model_dump(), status_code
+
+
+def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
+    code = HTTP_ERROR_CODES.get(error.status_code, "bad_request")
+    if error.status_code == 413:
+        message = f"The request body exceeds {request.max_content_length} bytes."
+        return build_response(413, code, message)
+    # Validation details have the shape {location: {field: messages}}.
+    fields = next(iter(error.detail.values()), None)
+    body = ErrorResponse(code=code, message=error.message or code, fields=fields)
+    return body.model_dump(), error.status_code, error.headers
+
+
+def handle_api_error(error: ApiError) -> ResponseReturnValueType:
+    return build_response(error.status_code, error.code, error.message)
+
+
+def handle_nesting_error(error: RecursionError) -> ResponseReturnValueType:
+    return build_response(400, "bad_request", "The JSON body is nested too deeply.")
+
+
+def handle_database_error(error: Exception) -> ResponseReturnValueType:
+    logger.error("A database operation failed", exc_info=error)
+    return build_response(503, "database_unavailable", "The database is unavailable.")
+
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.error_processor(handle_http_error)
+    app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(RecursionError, handle_nesting_error)
+    app.register_error_handler(OperationalError, handle_database_error)
+    app.register_error_handler(PoolTimeoutError, handle_database_error)

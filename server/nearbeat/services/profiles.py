@@ -1,0 +1,92 @@
+"""The user's name, status and invite code."""
+
+from uuid import UUID
+
+from nearbeat.clock import DAY_MS, get_current_time
+from nearbeat.extensions import db
+from nearbeat.models.base import AnyRow
+from nearbeat.models.users import User
+from nearbeat.schemas.base import ResponseModel
+from nearbeat.schemas.friends import FriendEvent
+from nearbeat.schemas.profiles import Person, Profile, ProfileUpdate, Status, StatusUpdate
+from nearbeat.services import users, visibility
+from nearbeat.services.events import publish_event
+
+STATUS_LIFETIME_MS = DAY_MS
+
+
+def build_avatar_url(user_id: UUID, avatar_updated_at: int | None) -> str | None:
+    if avatar_updated_at is None:
+        return None
+    return f"/api/users/{user_id}/avatar?version={avatar_updated_at}"
+
+
+def build_status(user: User | AnyRow, now: int) -> Status | None:
+    if user.status_expires_at is None or user.status_expires_at <= now:
+        return None
+    return Status(emoji=user.status_emoji, text=user.status_text, expires_at=user.status_expires_at)
+
+
+def build_person(user: User) -> Person:
+    return Person(
+        id=user.id,
+        display_name=user.display_name,
+        avatar_url=build_avatar_url(user.id, user.avatar_updated_at),
+    )
+
+
+def build_profile(user: User) -> Profile:
+    return Profile(
+        **dict(build_person(user)),
+        email=user.email,
+        invite_code=user.invite_code,
+        status=build_status(user, get_current_time()),
+        plan=user.plan,
+        plan_expires_at=user.plan_expires_at,
+        is_sharing_paused=user.is_sharing_paused,
+        is_onboarded=user.is_onboarded,
+    )
+
+
+def get_profile(user_id: UUID) -> Profile:
+    return build_profile(users.get_user(user_id))
+
+
+def commit_profile_change(user: User) -> Profile:
+    """Commit a change of `user` and tell their devices and friends to reload it."""
+    publish_event("profile:changed", ResponseModel(), [user.id])
+    friend_ids = visibility.list_friend_ids(user.id)
+    publish_event("friend:changed", FriendEvent(friend_id=user.id), friend_ids)
+    db.session.commit()
+    return build_profile(user)
+
+
+def update_profile(user_id: UUID, update: ProfileUpdate) -> Profile:
+    user = users.lock_user(user_id)
+    if update.display_name is not None:
+        user.display_name = update.display_name
+    if update.is_onboarded is not None:
+        user.is_onboarded = update.is_onboarded
+    return commit_profile_change(user)
+
+
+def set_status(user_id: UUID, update: StatusUpdate) -> Profile:
+    user = users.lock_user(user_id)
+    user.status_emoji = update.emoji
+    user.status_text = update.text
+    user.status_expires_at = get_current_time() + STATUS_LIFETIME_MS
+    return commit_profile_change(user)
+
+
+def clear_status(user_id: UUID) -> Profile:
+    user = users.lock_user(user_id)
+    user.status_emoji = user.status_text = user.status_expires_at = None
+    return commit_profile_change(user)
+
+
+def regenerate_invite_code(user_id: UUID) -> Profile:
+    user = users.lock_user(user_id)
+    user.invite_code = users.generate_invite_code()
+    publish_event("profile:changed", ResponseModel(), [user_id])
+    db.session.commit()
+    return build_profile(user)

@@ -1,0 +1,74 @@
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import pytest
+import time_machine
+from sqlalchemy import delete
+
+from dev.app import create_app
+from dev.database import build_database_url, create_database, drop_database, migrate_database
+from dev.smtp_sink import SmtpSink
+from nearbeat.extensions import db, limiter, metadata
+from tests.support import ApiClient, create_friend, create_phone
+
+
+@pytest.fixture(scope="session")
+def smtp_sink():
+    sink = SmtpSink()
+    sink.controller.start()
+    yield sink
+    sink.controller.stop()
+
+
+@pytest.fixture(scope="session")
+def app(smtp_sink):
+    url = build_database_url(f"nearbeat_test_{uuid4().hex}")
+    create_database(url)
+    app = create_app(
+        database_url=url.render_as_string(hide_password=False), smtp_port=smtp_sink.port
+    )
+    app.test_client_class = ApiClient
+    migrate_database(app)
+    yield app
+    drop_database(url)
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    """Give the test a database session of its own, and delete all rows afterwards."""
+    with app.app_context():
+        yield
+        db.session.rollback()
+        for table in reversed(metadata.sorted_tables):
+            db.session.execute(delete(table))
+        db.session.commit()
+        limiter.reset()
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Freeze time. `clock.shift(timedelta)` advances it."""
+    with time_machine.travel(datetime(2027, 3, 10, 12, tzinfo=UTC), tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def client(app):
+    """A client without a token."""
+    return app.test_client()
+
+
+@pytest.fixture
+def viewer():
+    return create_phone("Viewer")
+
+
+@pytest.fixture
+def friend(viewer):
+    """A friend of `viewer`. Neither shares anything."""
+    return create_friend(viewer, "Friend")
+
+
+@pytest.fixture
+def stranger():
+    return create_phone("Stranger")
