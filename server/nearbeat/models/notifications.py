@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, String, Text
+from sqlalchemy import ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nearbeat.models.base import TABLE_OPTIONS, Base, reference_user
@@ -22,6 +22,11 @@ class NotificationKind(StrEnum):
     RESUMED_SHARING = "resumedSharing"
 
 
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
 class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (Index(None, "user_id", "created_at"), TABLE_OPTIONS)
@@ -33,9 +38,37 @@ class Notification(Base):
     actor_id: Mapped[UUID] = mapped_column(reference_user(), index=True)
     # The trip, for the trip kinds.
     trip_id: Mapped[UUID | None]
+    # The message in the chat with the actor, for the message and nudge kinds.
+    message_sequence: Mapped[int | None]
     title: Mapped[str] = mapped_column(Text)
     body: Mapped[str] = mapped_column(Text)
     # The app route that a tap opens.
     path: Mapped[str] = mapped_column(String(120))
     created_at: Mapped[int]
     expires_at: Mapped[int] = mapped_column(index=True)
+
+
+class NotificationAcknowledgement(Base):
+    """Records that the device of `session_id` has shown `notification_id`."""
+
+    __tablename__ = "notification_acknowledgements"
+
+    notification_id: Mapped[UUID] = mapped_column(
+        ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True
+    )
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sessions.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
+class Device(Base):
+    """The app installation behind a session: the address that a push gateway would use."""
+
+    __tablename__ = "devices"
+
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sessions.id", ondelete="CASCADE"), primary_key=True
+    )
+    push_token: Mapped[str] = mapped_column(String(255), unique=True)
+    platform: Mapped[DevicePlatform]
+    last_seen_at: Mapped[int]
