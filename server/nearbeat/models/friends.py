@@ -64,6 +64,7 @@ class SharePolicy(Base):
     location: Mapped[bool] = mapped_column(default=False)
     location_ends_at: Mapped[int | None]
     location_enabled_at: Mapped[int] = mapped_column(default=0)
+    location_precise_since: Mapped[int] = mapped_column(default=0)
     is_location_approximate: Mapped[bool] = mapped_column(default=False)
     trips: Mapped[bool] = mapped_column(default=False)
     updated_at: Mapped[int] = mapped_column(default=get_current_time)

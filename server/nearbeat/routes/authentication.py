@@ -38,7 +38,7 @@ def decode_identity(token: str, token_type: Literal["access", "refresh"]) -> Ide
     """Verify the signature, expiry and type of `token`. The caller checks its session."""
     try:
         claims = decode_token(token)
-    except PyJWTError as error:
+    except (PyJWTError, UnicodeError) as error:
         raise UnauthorizedError("unauthorized", "The token is expired or invalid.") from error
     if claims["type"] != token_type:
         raise UnauthorizedError("unauthorized", f"The token's type is not {token_type}.")

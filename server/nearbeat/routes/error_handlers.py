@@ -1,6 +1,7 @@
 """Turns every failure into an `ErrorResponse`."""
 
 import logging
+from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
@@ -9,9 +10,12 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from nearbeat.errors import ApiError
+from nearbeat.routes.deadlocks import retry_on_deadlock
 from nearbeat.schemas.base import ErrorResponse
 
 logger = logging.getLogger(__name__)
+
+ErrorResult = tuple[dict[str, Any], int]
 
 HTTP_ERROR_CODES = {
     404: "not_found",
@@ -25,7 +29,7 @@ HTTP_ERROR_CODES = {
 
 def build_response(
     status_code: int, code: str, message: str, fields: dict[str, list[str]] | None = None
-) -> ResponseReturnValueType:
+) -> ErrorResult:
     return ErrorResponse(code=code, message=message, fields=fields).model_dump(), status_code
 
 
@@ -40,20 +44,23 @@ def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
     return body.model_dump(), error.status_code, error.headers
 
 
-def handle_api_error(error: ApiError) -> ResponseReturnValueType:
+def handle_api_error(error: ApiError) -> ErrorResult:
     return build_response(error.status_code, error.code, error.message)
 
 
-def handle_nesting_error(error: RecursionError) -> ResponseReturnValueType:
+def handle_nesting_error(error: RecursionError) -> ErrorResult:
     return build_response(400, "bad_request", "The JSON body is nested too deeply.")
 
 
-def handle_database_error(error: Exception) -> ResponseReturnValueType:
+def handle_database_error(error: Exception) -> ErrorResult:
     logger.error("A database operation failed", exc_info=error)
     return build_response(503, "database_unavailable", "The database is unavailable.")
 
 
 def register_error_handlers(app: APIFlask) -> None:
+    """Call this after the blueprints are registered, since it wraps their views."""
+    for endpoint, view in app.view_functions.items():
+        app.view_functions[endpoint] = retry_on_deadlock(view)
     app.error_processor(handle_http_error)
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(RecursionError, handle_nesting_error)

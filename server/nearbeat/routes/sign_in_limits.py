@@ -1,14 +1,25 @@
-"""Rate limits of signing in by emailed code, as context managers."""
+"""Rate limits of signing in by emailed code, as context managers.
 
-from flask import current_app
-from flask_limiter import RouteLimit
+Flask-Limiter stores the limit of a `with` statement globally, by source line. Each limit therefore
+has a line of its own, and reads its key from the request context.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from flask import current_app, g
 
 from nearbeat.extensions import limiter
 
 
-def limit_sign_in_by_ip() -> RouteLimit:
-    return limiter.limit(current_app.config["SIGN_IN_LIMIT_PER_IP"])
+@contextmanager
+def limit_sign_in_by_ip() -> Iterator[None]:
+    with limiter.limit(current_app.config["SIGN_IN_LIMIT_PER_IP"]):
+        yield
 
 
-def limit_code_requests(email: str) -> RouteLimit:
-    return limiter.limit("5 per 15 minutes; 20 per day", key_func=lambda: email)
+@contextmanager
+def limit_code_requests(email: str) -> Iterator[None]:
+    g.sign_in_email = email
+    with limiter.limit("5 per 15 minutes; 20 per day", key_func=lambda: g.sign_in_email):
+        yield

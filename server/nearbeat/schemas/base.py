@@ -1,5 +1,7 @@
 """Base models and field types of the API contract."""
 
+import unicodedata
+from itertools import islice
 from typing import Annotated, Any
 
 import regex
@@ -12,7 +14,8 @@ MAX_CODE_POINTS_PER_CHARACTER = 16
 MAX_TIMESTAMP = 4_102_444_800_000  # 2100-01-01
 
 GRAPHEME_PATTERN = regex.compile(r"\X")
-BLANK_PATTERN = regex.compile(r"[\s\p{Cc}\p{Default_Ignorable_Code_Point}]*")
+BLANK_PATTERN = regex.compile(r"[\s\p{Default_Ignorable_Code_Point}]*")
+CONTROL_PATTERN = regex.compile(r"(?!\s)\p{Cc}")
 
 Timestamp = Annotated[int, Field(ge=0, le=MAX_TIMESTAMP, description="UTC milliseconds")]
 
@@ -44,17 +47,23 @@ class ErrorResponse(ResponseModel):
     fields: dict[str, list[str]] | None = None
 
 
+def is_longer_than(text: str, max_count: int) -> bool:
+    if len(text) > max_count * MAX_CODE_POINTS_PER_CHARACTER:
+        return True
+    # Stops at the first excess cluster: segmenting a run of flags takes quadratic time.
+    return any(islice(GRAPHEME_PATTERN.finditer(text), max_count, None))
+
+
 def limit_characters(max_count: int, *, allow_blank: bool = False) -> AfterValidator:
     """Build a validator for user text of at most `max_count` grapheme clusters."""
 
     def validate_text(text: str) -> str:
         if not allow_blank and BLANK_PATTERN.fullmatch(text):
             raise ValueError("must not be blank")
-        if (
-            len(text) > max_count * MAX_CODE_POINTS_PER_CHARACTER
-            or len(GRAPHEME_PATTERN.findall(text)) > max_count
-        ):
+        if is_longer_than(text, max_count):
             raise ValueError(f"must have at most {max_count} characters")
+        if CONTROL_PATTERN.search(text):
+            raise ValueError("must not contain control characters")
         return text
 
     return AfterValidator(validate_text)
@@ -65,8 +74,8 @@ def collapse_whitespace(text: str) -> str:
 
 
 def normalize_code(text: str) -> str:
-    """Remove the spaces, hyphens and invisible characters of a typed or pasted code."""
-    return regex.sub(r"[\s\p{Pd}\p{Cf}]", "", text).upper()
+    """Fold full-width forms and case, and remove spaces, hyphens and invisible characters."""
+    return regex.sub(r"[\s\p{Pd}\p{Cf}]", "", unicodedata.normalize("NFKC", text)).upper()
 
 
 SingleLine = Annotated[str, AfterValidator(collapse_whitespace)]

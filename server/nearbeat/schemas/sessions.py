@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from nearbeat.schemas.base import Code, RequestModel, ResponseModel, SingleLine, limit_characters
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # Flask-Mail cannot address a non-ASCII local part, which needs SMTPUTF8.
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("must have only ASCII characters before the @")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class CodeRequest(RequestModel):

@@ -1,5 +1,6 @@
 """Profile pictures."""
 
+import struct
 from io import BytesIO
 from uuid import UUID
 
@@ -28,10 +29,11 @@ def encode_avatar(upload: bytes) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_large
             image.draft("RGB", AVATAR_SIZE)
-            square = ImageOps.fit(ImageOps.exif_transpose(image).convert("RGBA"), AVATAR_SIZE)
+            ImageOps.exif_transpose(image, in_place=True)
+            square = ImageOps.fit(image.convert("RGBA"), AVATAR_SIZE)
     except Image.DecompressionBombError as error:
         raise too_large from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, TypeError, ValueError, struct.error) as error:
         raise UnprocessableError("image_invalid", "image is not a JPEG or PNG file.") from error
 
     avatar = Image.new("RGB", AVATAR_SIZE, "white")

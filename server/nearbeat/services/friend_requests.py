@@ -89,11 +89,12 @@ def lock_pair_by_code(user_id: UUID, invite_code: str) -> tuple[User, User]:
 
     locked = users.lock_users(user_id, other_id)
     is_blocked = db.session.get(Block, (other_id, user_id)) is not None
-    if is_blocked or locked[other_id].state is not UserState.ACTIVE:
+    other = locked.get(other_id)
+    if is_blocked or other is None or other.state is not UserState.ACTIVE:
         raise unknown_code
     if db.session.get(Block, (user_id, other_id)) is not None:
         raise ConflictError("person_blocked", "inviteCode belongs to a blocked user.")
-    return locked[user_id], locked[other_id]
+    return locked[user_id], other
 
 
 def create_request(user: User, other: User, ended_friendship: Friendship | None) -> Friendship:

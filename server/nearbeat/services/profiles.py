@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from nearbeat.clock import DAY_MS, get_current_time
+from nearbeat.errors import UnauthorizedError
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
 from nearbeat.models.users import User
@@ -36,6 +37,9 @@ def build_person(user: User) -> Person:
 
 
 def build_profile(user: User) -> Profile:
+    # The account can be deleted between a request's authentication and its query.
+    if user.email is None:
+        raise UnauthorizedError("unauthorized", "The account is deleted.")
     return Profile(
         **dict(build_person(user)),
         email=user.email,

@@ -35,7 +35,7 @@ def update_policy(
 
     if is_widening(change) and change.expected_updated_at != policy.updated_at:
         raise ConflictError("policy_changed", "expectedUpdatedAt is not the policy's updatedAt.")
-    if change.ends_at is not None and change.ends_at <= now:
+    if is_widening(change) and change.ends_at is not None and change.ends_at <= now:
         raise UnprocessableError("ends_at_in_past", "endsAt must be in the future.")
 
     stop_times = apply_change(policy, change, now)
@@ -71,6 +71,8 @@ def apply_change(policy: SharePolicy, change: SharePolicyUpdate, now: int) -> li
 
     if change.location and not previous["location"]:
         policy.location_enabled_at = now
+    if change.is_location_approximate is False and policy.is_location_approximate:
+        policy.location_precise_since = now
     if change.is_location_approximate is not None:
         policy.is_location_approximate = change.is_location_approximate
     if change.trips is not None:

@@ -41,6 +41,7 @@ class Access:
     shared: SharedData
     has_plus: bool
     location_enabled_at: int
+    location_precise_since: int
     # The owner's active trip, if the viewer follows it.
     trip_id: UUID | None
     trip_started_at: int | None
@@ -67,7 +68,12 @@ class Access:
         visible_since = max(self.location_enabled_at, self.history_start)
         if not self.shared.location or location.recorded_at < visible_since:
             return None
-        return snap_to_grid(location) if self.shared.is_location_approximate else location
+        if (
+            self.shared.is_location_approximate
+            or location.recorded_at < self.location_precise_since
+        ):
+            return snap_to_grid(location)
+        return location
 
 
 def is_on(flag: bool, ends_at: int | None, now: int) -> bool:
@@ -106,6 +112,7 @@ ACCESS_QUERY: Select[*tuple[Any, ...]] = (
         SharePolicy.location,
         SharePolicy.location_ends_at,
         SharePolicy.location_enabled_at,
+        SharePolicy.location_precise_since,
         SharePolicy.is_location_approximate,
         SharePolicy.trips,
         Owner.is_sharing_paused,
@@ -143,6 +150,7 @@ def build_access(row: AnyRow, now: int) -> Access:
         shared=shared,
         has_plus=Plan.PLUS in plans,
         location_enabled_at=row.location_enabled_at,
+        location_precise_since=row.location_precise_since,
         trip_id=row.trip_id if is_following else None,
         trip_started_at=row.trip_started_at if is_following else None,
         evaluated_at=now,
@@ -185,6 +193,7 @@ def get_own_access(user: User) -> Access:
         ),
         has_plus=user.plan is Plan.PLUS,
         location_enabled_at=0,
+        location_precise_since=0,
         trip_id=None,
         trip_started_at=None,
         evaluated_at=get_current_time(),

@@ -3,7 +3,8 @@ from uuid import UUID
 from apiflask import APIBlueprint, FileSchema
 from flask import Response, request
 
-from nearbeat.routes.authentication import current_user
+from nearbeat.extensions import limiter
+from nearbeat.routes.authentication import current_user, get_user_limit_key
 from nearbeat.schemas.profiles import AvatarUpload, Profile
 from nearbeat.services import avatars
 
@@ -20,6 +21,7 @@ def allow_image_upload() -> None:
 @blueprint.put("/me/avatar")
 @blueprint.input(AvatarUpload, location="files", arg_name="body")
 @blueprint.output(Profile)
+@limiter.limit("20 per hour", key_func=get_user_limit_key)
 def set_avatar(body: AvatarUpload) -> Profile:
     """Replace the profile picture with a JPEG or PNG of up to 10 MB and 50 megapixels."""
     return avatars.set_avatar(current_user.id, body.image.read())
