@@ -3,13 +3,15 @@ from uuid import uuid4
 
 import pytest
 import time_machine
-from sqlalchemy import delete
+from hypothesis import settings
 
 from dev.app import create_app
 from dev.database import build_database_url, create_database, drop_database, migrate_database
 from dev.smtp_sink import SmtpSink
-from nearbeat.extensions import db, limiter, metadata
-from tests.support import ApiClient, create_friend, create_phone
+from tests.support import ApiClient, create_friend, create_phone, delete_all_rows
+
+settings.register_profile("deterministic", derandomize=True, database=None, deadline=None)
+settings.load_profile("deterministic")
 
 
 @pytest.fixture(scope="session")
@@ -38,11 +40,7 @@ def app_context(app):
     """Give the test a database session of its own, and delete all rows afterwards."""
     with app.app_context():
         yield
-        db.session.rollback()
-        for table in reversed(metadata.sorted_tables):
-            db.session.execute(delete(table))
-        db.session.commit()
-        limiter.reset()
+        delete_all_rows()
 
 
 @pytest.fixture(autouse=True)

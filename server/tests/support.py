@@ -8,9 +8,10 @@ from uuid import UUID
 from flask import current_app
 from flask.testing import FlaskClient
 from flask_jwt_extended import decode_token
+from sqlalchemy import delete
 
 from dev.factories import create_friendship, create_member
-from nearbeat.extensions import db, socketio
+from nearbeat.extensions import db, limiter, metadata, socketio
 from nearbeat.models.sessions import UserSession
 from nearbeat.services import sessions
 
@@ -96,6 +97,15 @@ def take_events(socket, name):
 def reload_rows():
     """Make the test's database session forget the rows that it has loaded."""
     db.session.expire_all()
+
+
+def delete_all_rows():
+    """Empty every table and the rate limit counters."""
+    db.session.close()
+    for table in reversed(metadata.sorted_tables):
+        db.session.execute(delete(table))
+    db.session.commit()
+    limiter.reset()
 
 
 def run_concurrently(*calls):

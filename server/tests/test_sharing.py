@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from nearbeat.clock import HOUR_MS, get_current_time
 from tests.support import take_events
 
@@ -59,3 +61,103 @@ def test_update_for_a_stranger_is_refused(viewer, stranger):
     response = viewer.patch(f"/friends/{stranger.id}/sharing", {"heartRate": False})
 
     assert (response.status_code, response.json["code"]) == (404, "friend_not_found")
+
+
+def test_timed_sharing_tells_the_friend_its_end(viewer, friend):
+    ends_at = get_current_time() + HOUR_MS
+
+    friend.share_with(viewer, vitals=True, endsAt=ends_at)
+
+    assert viewer.find_friend(friend)["access"]["vitalsEndsAt"] == ends_at
+
+
+def test_end_time_applies_only_to_the_types_of_its_update(viewer, friend, clock):
+    friend.share_with(viewer, heartRate=True)
+    friend.share_with(viewer, location=True, endsAt=get_current_time() + HOUR_MS)
+
+    clock.shift(timedelta(hours=1))
+
+    access = viewer.find_friend(friend)["access"]
+    assert (access["heartRate"], access["location"]) == (True, False)
+
+
+def test_turning_on_without_an_end_time_removes_the_previous_one(viewer, friend):
+    friend.share_with(viewer, heartRate=True, endsAt=get_current_time() + HOUR_MS)
+
+    assert "heartRateEndsAt" not in friend.share_with(viewer, heartRate=True)
+
+
+@pytest.mark.parametrize(("is_on", "expected_status"), [(True, 422), (False, 200)])
+def test_past_end_time_is_refused_only_when_turning_on(viewer, friend, is_on, expected_status):
+    updated_at = friend.find_friend(viewer)["policy"]["updatedAt"]
+    body = {"heartRate": is_on, "endsAt": get_current_time(), "expectedUpdatedAt": updated_at}
+
+    assert friend.patch(f"/friends/{viewer.id}/sharing", body).status_code == expected_status
+
+
+def test_change_to_precise_needs_the_current_policy(viewer, friend):
+    friend.share_with(viewer, location=True, isLocationApproximate=True)
+
+    response = friend.patch(f"/friends/{viewer.id}/sharing", {"isLocationApproximate": False})
+
+    assert response.json["code"] == "policy_changed"
+
+
+def test_stopping_sends_no_notification(viewer, friend):
+    friend.share_with(viewer, heartRate=True)
+    socket = viewer.connect_socket()
+
+    friend.share_with(viewer, heartRate=False)
+
+    assert [event["name"] for event in socket.get_received()] == ["policy:changed"]
+
+
+def set_paused(phone, is_paused):
+    phone.put("/me/sharing-pause", {"isPaused": is_paused})
+
+
+def test_pause_is_indistinguishable_from_sharing_nothing(viewer, friend):
+    entry_without_sharing = viewer.find_friend(friend)
+    friend.share_with(viewer, heartRate=True, location=True, isLocationApproximate=True, trips=True)
+
+    set_paused(friend, True)
+
+    assert viewer.find_friend(friend) == entry_without_sharing
+
+
+def test_resuming_restores_the_previous_access(viewer, friend):
+    friend.share_with(viewer, vitals=True, location=True, isLocationApproximate=True)
+    previous_access = viewer.find_friend(friend)["access"]
+    set_paused(friend, True)
+
+    set_paused(friend, False)
+
+    assert viewer.find_friend(friend)["access"] == previous_access
+
+
+def test_pausing_and_resuming_send_no_notification(viewer, friend, clock):
+    friend.share_with(viewer, heartRate=True)
+    socket = viewer.connect_socket()
+
+    set_paused(friend, True)
+    clock.shift(timedelta(hours=2))
+    set_paused(friend, False)
+
+    assert [event["name"] for event in socket.get_received()] == ["policy:changed"] * 2
+
+
+def test_type_turned_on_during_a_pause_is_not_sent_to_the_friend(viewer, friend):
+    set_paused(friend, True)
+    socket = viewer.connect_socket()
+
+    friend.share_with(viewer, heartRate=True)
+
+    assert socket.get_received() == []
+
+
+def test_paused_member_still_sees_their_friends(viewer, friend):
+    friend.share_with(viewer, heartRate=True)
+
+    set_paused(viewer, True)
+
+    assert viewer.find_friend(friend)["access"]["heartRate"] is True
