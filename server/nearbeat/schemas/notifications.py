@@ -1,7 +1,10 @@
+from typing import Annotated
 from uuid import UUID
 
-from nearbeat.models.notifications import NotificationKind
-from nearbeat.schemas.base import ResponseModel
+from pydantic import Field
+
+from nearbeat.models.notifications import DevicePlatform, NotificationKind
+from nearbeat.schemas.base import MAX_BATCH_SIZE, RequestModel, ResponseModel
 
 
 class NotificationResponse(ResponseModel):
@@ -12,3 +15,16 @@ class NotificationResponse(ResponseModel):
     body: str
     path: str
     created_at: int
+
+
+class NotificationList(ResponseModel):
+    notifications: list[NotificationResponse]
+
+
+class AcknowledgementCreate(RequestModel):
+    ids: Annotated[list[UUID], Field(max_length=MAX_BATCH_SIZE)]
+
+
+class DeviceRegistration(RequestModel):
+    push_token: Annotated[str, Field(min_length=1, max_length=255)]
+    platform: DevicePlatform

@@ -4,6 +4,8 @@ from dataclasses import asdict, dataclass
 from functools import partial
 from uuid import UUID, uuid4
 
+from sqlalchemy import delete, select
+
 from nearbeat.clock import DAY_MS, get_current_time
 from nearbeat.extensions import db
 from nearbeat.gateways import get_gateways
@@ -11,6 +13,8 @@ from nearbeat.models.notifications import Notification, NotificationKind
 from nearbeat.schemas.notifications import NotificationResponse
 from nearbeat.services import visibility
 from nearbeat.services.events import run_after_commit
+
+DELETE_BATCH_SIZE = 1000
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -23,6 +27,7 @@ class NotificationContent:
     body: str
     path: str
     trip_id: UUID | None = None
+    message_sequence: int | None = None
 
 
 def send(user_id: UUID, payload: NotificationContent, lifetime_ms: int = DAY_MS) -> None:
@@ -36,3 +41,33 @@ def send(user_id: UUID, payload: NotificationContent, lifetime_ms: int = DAY_MS)
     db.session.add(notification)
     response = NotificationResponse.model_validate(notification)
     run_after_commit(partial(get_gateways().push_sender.send, user_id, response))
+
+
+def delete_previous(user_id: UUID, payload: NotificationContent) -> None:
+    """Delete the notifications with the kind and actor of `payload`. The caller commits."""
+    db.session.execute(
+        delete(Notification).filter_by(
+            user_id=user_id, actor_id=payload.actor_id, kind=payload.kind
+        )
+    )
+
+
+def delete_for_read_messages(reader_id: UUID, sender_id: UUID, sequence: int) -> None:
+    """Delete the notifications of the messages up to `sequence`. The caller commits."""
+    db.session.execute(
+        delete(Notification)
+        .filter_by(user_id=reader_id, actor_id=sender_id)
+        .where(Notification.message_sequence <= sequence)
+    )
+
+
+def delete_expired_notifications() -> None:
+    batch_query = (
+        select(Notification.id)
+        .where(Notification.expires_at <= get_current_time())
+        .limit(DELETE_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    while notification_ids := db.session.scalars(batch_query).all():
+        db.session.execute(delete(Notification).where(Notification.id.in_(notification_ids)))
+        db.session.commit()
