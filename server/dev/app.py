@@ -9,8 +9,10 @@ from apiflask import APIFlask
 
 import nearbeat.app
 from dev.database import build_database_url
+from dev.purchase_verifier import FakePurchaseVerifier
 from dev.push_sender import LoggingPushSender
 from nearbeat.gateways import Gateways
+from nearbeat.models.billing import Store
 from nearbeat.settings import Settings
 
 
@@ -29,5 +31,8 @@ def build_settings(**overrides: Any) -> Settings:
 
 
 def create_app(**overrides: Any) -> APIFlask:
-    gateways = Gateways(push_sender=LoggingPushSender())
+    gateways = Gateways(
+        push_sender=LoggingPushSender(),
+        purchase_verifiers=dict.fromkeys(Store, FakePurchaseVerifier()),
+    )
     return nearbeat.app.create_app(build_settings(**overrides), gateways)

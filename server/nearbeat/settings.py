@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from pydantic import Field
+from pydantic import Field, FilePath
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -19,6 +19,21 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: str | None = None
     mail_sender: str
+
+    app_bundle_id: str = "app.nearbeat"
+    # A JSON list of paths to Apple's root certificates in DER format.
+    apple_root_certificate_files: list[FilePath] = []
+    # A JSON list; App Review and TestFlight purchase in Sandbox. Apple's library verifies no
+    # signature in its other environments, so they are not allowed.
+    apple_environments: list[Literal["Production", "Sandbox"]] = Field(
+        default=["Production"], min_length=1
+    )
+    # The app's numeric Apple ID, required for Production.
+    apple_app_id: int | None = None
+    apple_check_revocation: bool = True
+    # The JSON key of a service account that has access to the Play Console.
+    google_play_key_file: FilePath | None = None
+    google_play_api_url: str = "https://androidpublisher.googleapis.com"
 
     trusted_proxy_count: int = 0
     sign_in_limit_per_ip: str = "60/hour"
