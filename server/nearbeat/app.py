@@ -7,10 +7,12 @@ from apiflask import APIFlask
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from nearbeat.commands import moderators_cli
 from nearbeat.extensions import db, jwt, limiter, mail, migrate, socketio
 from nearbeat.gateways import Gateways
 from nearbeat.routes.api import create_api_blueprint
 from nearbeat.routes.error_handlers import register_error_handlers
+from nearbeat.routes.moderation import register_moderation
 from nearbeat.routes.openapi import configure_openapi
 from nearbeat.routes.sockets import handle_connect
 from nearbeat.settings import Settings
@@ -69,6 +71,8 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     )
 
     app.register_blueprint(create_api_blueprint())
+    register_moderation(app)
     register_error_handlers(app)
     configure_openapi(app)
+    app.cli.add_command(moderators_cli)
     return app
