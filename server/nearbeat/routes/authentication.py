@@ -30,8 +30,8 @@ def public(view: View) -> View:
     return view
 
 
-def is_public_endpoint(endpoint: str) -> bool:
-    return bool(vars(current_app.view_functions[endpoint]).get("is_public"))
+def is_public(view: Callable[..., Any]) -> bool:
+    return "is_public" in vars(view)
 
 
 def decode_identity(token: str, token_type: Literal["access", "refresh"]) -> Identity:
@@ -46,7 +46,7 @@ def decode_identity(token: str, token_type: Literal["access", "refresh"]) -> Ide
 
 
 def authenticate_request() -> None:
-    if request.method == "OPTIONS" or is_public_endpoint(str(request.endpoint)):
+    if request.method == "OPTIONS" or is_public(current_app.view_functions[str(request.endpoint)]):
         return
     token = request.headers.get("Authorization", "").removeprefix("Bearer ")
     identity = decode_identity(token, "access")

@@ -4,7 +4,7 @@ from typing import Any
 
 from apiflask import APIFlask
 
-from nearbeat.routes.authentication import is_public_endpoint
+from nearbeat.routes.authentication import is_public
 from nearbeat.schemas.base import ErrorResponse
 
 ERROR_RESPONSE = {
@@ -29,8 +29,8 @@ def configure_openapi(app: APIFlask) -> None:
         spec["components"]["schemas"]["ErrorResponse"] = ErrorResponse.model_json_schema()
         public_ids = {
             endpoint.replace(".", "_")
-            for endpoint in app.view_functions
-            if is_public_endpoint(endpoint)
+            for endpoint, view in app.view_functions.items()
+            if is_public(view)
         }
         for path_item in spec["paths"].values():
             for method, operation in path_item.items():

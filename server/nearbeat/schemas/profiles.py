@@ -1,13 +1,22 @@
 from typing import Annotated
 from uuid import UUID
 
+import regex
 from apiflask.fields import UploadFile
-from pydantic import Field
+from pydantic import AfterValidator
 
 from nearbeat.models.users import Plan
 from nearbeat.schemas.base import RequestModel, ResponseModel, SingleLine, limit_characters
 
-EMOJI_PATTERN = r"^(\p{Extended_Pictographic}|\p{Regional_Indicator}|[0-9#*]\uFE0F?\u20E3)"
+EMOJI_PATTERN = regex.compile(
+    r"\p{Extended_Pictographic}|\p{Regional_Indicator}|[0-9#*]\uFE0F?\u20E3"
+)
+
+
+def validate_emoji(text: str) -> str:
+    if not EMOJI_PATTERN.match(text):
+        raise ValueError("must be an emoji")
+    return text
 
 
 class Status(ResponseModel):
@@ -38,7 +47,7 @@ class ProfileUpdate(RequestModel):
 
 
 class StatusUpdate(RequestModel):
-    emoji: Annotated[str, Field(pattern=EMOJI_PATTERN), limit_characters(1)]
+    emoji: Annotated[str, limit_characters(1), AfterValidator(validate_emoji)]
     text: Annotated[SingleLine, limit_characters(60, allow_blank=True)]
 
 
