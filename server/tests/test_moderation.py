@@ -212,7 +212,7 @@ def test_log_lists_each_action_newest_first(browser, report, friend):
     html = browser.get("/log").text
 
     assert re.findall(r"Note \d", html) == ["Note 3", "Note 2", "Note 1"]
-    assert html.count(f"{MODERATOR_EMAIL} ·") == 3
+    assert html.count(f"<span>{MODERATOR_EMAIL}</span>") == 3
 
 
 def test_action_with_an_overlong_note_changes_nothing(browser, report):

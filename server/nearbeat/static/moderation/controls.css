@@ -39,8 +39,8 @@ label input {
   color: var(--foreground);
   font-size: 1.0625rem;
   font-weight: 400;
-  outline-offset: -1px;
 }
+input:focus-visible { outline-offset: -2px; }
 input.code { font-size: 1.625rem; font-weight: 700; letter-spacing: 0.3em; text-align: center; }
 input[aria-invalid] { border-color: var(--destructive); outline-color: var(--destructive); }
 

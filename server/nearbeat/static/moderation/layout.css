@@ -50,6 +50,8 @@
 a.row { outline-offset: -2px; }
 a.row:hover { background: color-mix(in srgb, var(--border) 40%, transparent); }
 .row-text { flex: 1; min-width: 0; }
+.row-heading { display: flex; align-items: center; justify-content: space-between; gap: var(--gap); }
+.facts { display: flex; flex-wrap: wrap; gap: 0 var(--gap); }
 
 .pagination { display: grid; grid-template: 'previous range next' / 1fr auto 1fr; align-items: center; }
 .pagination [rel='prev'] { grid-area: previous; justify-self: start; }

@@ -21,7 +21,10 @@
 {% macro render_badge(state) %}<span class="badge badge-{{ state }}">{{ state | capitalize }}</span>{% endmacro %}
 
 {% macro render_membership(user) %}
-<p class="caption">Joined {{ render_time(user.created_at, "%b %Y") }} · ID {{ user.id.hex[:8] }}</p>
+<p class="caption facts">
+  <span>Joined {{ render_time(user.created_at, "%b %Y") }}</span>
+  <span>ID {{ user.id.hex[:8] }}</span>
+</p>
 {% endmacro %}
 
 {% macro render_empty_state(heading, text) %}
@@ -53,11 +56,13 @@
     <a class="row" href="{{ url_for('.show_report', report_id=report.id) }}">
       {{ render_avatar(report.target) }}
       <div class="row-text">
-        <p class="truncated"><strong>{{ report.reason | capitalize }}</strong> · {{ render_name(report.target) }}</p>
+        <div class="row-heading">
+          <p class="truncated"><strong>{{ report.reason | capitalize }}</strong> · {{ render_name(report.target) }}</p>
+          {{ render_badge(report.state) }}
+        </div>
         {% if report.note %}<p class="muted truncated"><bdi>{{ report.note }}</bdi></p>{% endif %}
-        <p class="caption">From {{ render_name(report.reporter) }} · {{ render_time(report.created_at) }}</p>
+        <p class="caption facts"><span>From {{ render_name(report.reporter) }}</span> {{ render_time(report.created_at) }}</p>
       </div>
-      {{ render_badge(report.state) }}
     </a>
   </li>
   {% endfor %}
@@ -73,7 +78,7 @@
     <div class="row-text">
       <p>{{ verbs[action.kind] }} <strong>{{ render_name(action.target) }}</strong></p>
       {% if action.note %}<p class="muted">{{ action.note }}</p>{% endif %}
-      <p class="caption">{{ action.moderator_email }} · {{ render_time(action.created_at) }}</p>
+      <p class="caption facts"><span>{{ action.moderator_email }}</span> {{ render_time(action.created_at) }}</p>
     </div>
     {% if action.report_id %}
     <a class="link" href="{{ url_for('.show_report', report_id=action.report_id) }}">Report</a>

@@ -1,7 +1,7 @@
 {% extends "moderation/base_signed_in.html" %}
 {% set section = "reports" %}
 {% set target = report.target %}
-{% block title %}{{ report.reason | capitalize }} report{% endblock %}
+{% block title %}{{ report.reason | capitalize }}{% endblock %}
 {% block content %}
 <a class="link back" href="{{ url_for('.show_queue') }}">‹ Reports</a>
 <div class="title">
@@ -25,6 +25,29 @@
       <p class="note muted">They didn’t add a note.</p>
       {% endif %}
     </div>
+  </section>
+
+  <section class="stack">
+    <h2>Attached messages</h2>
+    {% if report.messages %}
+    <ol class="card thread">
+      {% for message in report.messages %}
+      <li class="message {{ 'from-reporter' if message.is_from_reporter }}">
+        <p class="bubble" dir="auto">
+          {%- if message.kind == "nudge" %}<em>Sent a nudge</em>
+          {%- elif message.kind == "reaction" %}<em>Reacted</em> {{ message.body }}
+          {%- else %}{{ message.body }}{% endif -%}
+        </p>
+        <p class="caption">
+          {{ "Reporter" if message.is_from_reporter else "Reported member" }} · {{ ui.render_time(message.created_at, "%b %d, %H:%M") }}
+        </p>
+      </li>
+      {% endfor %}
+    </ol>
+    <p class="caption">The reporter chose these messages. The rest of the chat stays private.</p>
+    {% else %}
+    <p class="card note muted">No messages were attached.</p>
+    {% endif %}
   </section>
 
   <section class="stack decision">
@@ -58,29 +81,6 @@
         {% endif %}
       </div>
     </div>
-  </section>
-
-  <section class="stack">
-    <h2>Attached messages</h2>
-    {% if report.messages %}
-    <ol class="card thread">
-      {% for message in report.messages %}
-      <li class="message {{ 'from-reporter' if message.is_from_reporter }}">
-        <p class="bubble" dir="auto">
-          {%- if message.kind == "nudge" %}<em>Sent a nudge</em>
-          {%- elif message.kind == "reaction" %}<em>Reacted</em> {{ message.body }}
-          {%- else %}{{ message.body }}{% endif -%}
-        </p>
-        <p class="caption">
-          {{ "Reporter" if message.is_from_reporter else "Reported member" }} · {{ ui.render_time(message.created_at, "%b %d, %H:%M") }}
-        </p>
-      </li>
-      {% endfor %}
-    </ol>
-    <p class="caption">The reporter chose these messages. The rest of the chat stays private.</p>
-    {% else %}
-    <p class="card note muted">No messages were attached.</p>
-    {% endif %}
   </section>
 
   <section class="stack">

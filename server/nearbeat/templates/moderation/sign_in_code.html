@@ -2,7 +2,7 @@
 {% import "moderation/macros.html" as ui with context %}
 {% block title %}Check your email{% endblock %}
 {% block content %}
-<p class="muted">We sent a 6-digit code to <strong>{{ session.email }}</strong>.</p>
+<p class="muted">We sent a 6-digit code to <strong>{{ session.email }}</strong></p>
 <form class="stack" method="post">
   {{ ui.render_csrf_field() }}
   <label>
