@@ -10,10 +10,10 @@ from nearbeat.models.sessions import CodePurpose, SignInCode
 from nearbeat.models.users import User, UserState
 from nearbeat.schemas.friends import FriendEvent
 from nearbeat.services import friend_requests, friendships, sessions, trips, users
+from nearbeat.services.batches import delete_in_batches
 from nearbeat.services.events import publish_event
 
 PURGE_ACCOUNT_LIMIT = 100
-PURGE_BATCH_SIZE = 5000
 
 
 def list_friendships(user_id: UUID) -> list[Friendship]:
@@ -75,7 +75,7 @@ def delete_account(user_id: UUID) -> None:
 def purge_deleted_accounts() -> None:
     query = select(User.id).filter_by(state=UserState.DELETED).limit(PURGE_ACCOUNT_LIMIT)
     for user_id in db.session.scalars(query).all():
-        delete_in_batches(metadata.tables["users"].c.id, user_id)
+        delete_with_dependents(metadata.tables["users"].c.id, user_id)
 
 
 def list_cascading_keys(parent: Table) -> list[ForeignKey]:
@@ -90,21 +90,12 @@ def list_cascading_keys(parent: Table) -> list[ForeignKey]:
     ]
 
 
-def delete_in_batches(column: Column[UUID], value: UUID) -> None:
+def delete_with_dependents(column: Column[UUID], value: UUID) -> None:
     """Delete the rows whose `column` equals `value`, after the rows that depend on them.
 
     The database's own cascade would delete millions of rows in one transaction.
     """
     for key in list_cascading_keys(column.table):
         for parent_id in db.session.scalars(select(key.column).where(column == value)).all():
-            delete_in_batches(key.parent, parent_id)
-
-    statement = (
-        delete(column.table)
-        .where(column == value)
-        .with_dialect_options(mysql_limit=PURGE_BATCH_SIZE)
-    )
-    row_count = PURGE_BATCH_SIZE
-    while row_count == PURGE_BATCH_SIZE:
-        row_count = db.session.connection().execute(statement).rowcount
-        db.session.commit()
+            delete_with_dependents(key.parent, parent_id)
+    delete_in_batches(delete(column.table).where(column == value))
