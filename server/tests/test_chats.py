@@ -139,6 +139,14 @@ def test_chat_is_unavailable_after_removal(viewer, friend, send_request):
     assert (response.status_code, response.json["code"]) == (404, "friend_not_found")
 
 
+def test_block_hides_the_chat_from_both_people(viewer, friend):
+    send_text(viewer, friend)
+
+    friend.put(f"/blocks/{viewer.id}")
+
+    assert viewer.get("/chats").json == friend.get("/chats").json == {"chats": []}
+
+
 @pytest.mark.parametrize("state", [UserState.SUSPENDED, UserState.DELETED])
 def test_chat_with_an_inactive_user_is_not_listed(viewer, friend, state):
     send_text(friend, viewer)
