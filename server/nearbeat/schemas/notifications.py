@@ -26,5 +26,5 @@ class AcknowledgementCreate(RequestModel):
 
 
 class DeviceRegistration(RequestModel):
-    push_token: Annotated[str, Field(min_length=1, max_length=255)]
+    push_token: Annotated[str, Field(min_length=1, max_length=255, pattern=r"^[^\x00]*$")]
     platform: DevicePlatform
