@@ -14,7 +14,7 @@ from nearbeat.clock import SECOND_MS, get_current_time
 from nearbeat.extensions import db
 from nearbeat.jobs import JOB_INTERVALS
 from nearbeat.models.users import User
-from nearbeat.services import profiles, sessions, users
+from nearbeat.services import moderators, profiles, sessions, users
 
 
 def create_dev_blueprint(smtp_sink: SmtpSink) -> Blueprint:
@@ -34,6 +34,11 @@ def create_dev_blueprint(smtp_sink: SmtpSink) -> Blueprint:
     @blueprint.post("/friendships")
     def add_friendship() -> dict[str, Any]:
         create_friendship(*(users.get_user(UUID(user_id)) for user_id in request.json["userIds"]))
+        return {}
+
+    @blueprint.post("/moderators")
+    def add_moderator() -> dict[str, Any]:
+        moderators.add_moderator(request.json["email"])
         return {}
 
     @blueprint.post("/sessions")
