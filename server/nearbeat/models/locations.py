@@ -44,7 +44,7 @@ class Route(Base):
     distance_m: Mapped[float] = mapped_column(default=0)
     # 0 while the trip is active: its points are summarized when it finishes.
     point_count: Mapped[int] = mapped_column(default=0)
-    # Evenly sampled [lat, lng] pairs, always with the first and the last point.
+    # Evenly sampled [lat, lng] pairs, followed by the last point.
     thumbnail: Mapped[list[list[float]]] = mapped_column(JSON, default=list)
 
 
