@@ -17,7 +17,7 @@ def snap_to_grid(location: Location) -> Location:
     # Rows nearer a pole have fewer columns, which keeps cells about 2 km wide.
     column_count = math.ceil(2 * ROW_COUNT * math.cos(math.radians(lat)))
     column_width = 360 / column_count
-    column_index = math.floor((location.lng + 180) / column_width) % column_count
+    column_index = math.floor((location.lng + 180) / 360 * column_count) % column_count
     lng = (column_index + 0.5) * column_width - 180
 
     return Location(
