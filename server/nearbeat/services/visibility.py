@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, select
+from sqlalchemy import Select, and_, bindparam, select, true
 from sqlalchemy.orm import aliased
 
 from nearbeat.clock import DAY_MS, RETENTION_DAYS, get_current_time
@@ -19,7 +19,7 @@ from nearbeat.models.base import AnyRow
 from nearbeat.models.friends import Friendship, FriendshipState, SharePolicy
 from nearbeat.models.notifications import Notification, NotificationKind
 from nearbeat.models.readings import ReadingType
-from nearbeat.models.trips import Trip, TripFollower, TripState
+from nearbeat.models.trips import Trip, TripFollower
 from nearbeat.models.users import Plan, User, UserState, resolve_plan
 from nearbeat.schemas.locations import Location
 from nearbeat.schemas.sharing import SharedData
@@ -123,7 +123,7 @@ ACCESS_QUERY: Select[*tuple[Any, ...]] = (
     )
     .join(Owner, and_(Owner.id == SharePolicy.owner_id, Owner.state == UserState.ACTIVE))
     .join(Viewer, and_(Viewer.id == SharePolicy.friend_id, Viewer.state == UserState.ACTIVE))
-    .outerjoin(Trip, and_(Trip.user_id == SharePolicy.owner_id, Trip.state == TripState.ACTIVE))
+    .outerjoin(Trip, and_(Trip.user_id == SharePolicy.owner_id, Trip.is_active == true()))
     .outerjoin(
         TripFollower,
         and_(TripFollower.trip_id == Trip.id, TripFollower.follower_id == SharePolicy.friend_id),
