@@ -3,7 +3,8 @@
 from datetime import UTC, datetime
 from typing import NoReturn
 
-from flask import Blueprint, Flask, Response, abort
+from apiflask import APIBlueprint
+from flask import Flask, Response, abort
 from flask_wtf import CSRFProtect
 
 from nearbeat.clock import SECOND_MS
@@ -50,7 +51,7 @@ def register_moderation(app: Flask) -> None:
     )
     csrf.init_app(app)
 
-    moderation = Blueprint("moderation", __name__, url_prefix=URL_PREFIX)
+    moderation = APIBlueprint("moderation", __name__, url_prefix=URL_PREFIX, enable_openapi=False)
     moderation.before_request(csrf.protect)
     moderation.after_request(add_security_headers)
     moderation.add_app_template_filter(convert_to_datetime, "datetime")

@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from flask import Blueprint, flash, g, redirect, render_template, request, session, url_for
+from apiflask import APIBlueprint
+from flask import flash, g, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
 
 from nearbeat.models.reports import ReportReason, ReportState
@@ -10,7 +11,7 @@ from nearbeat.routes.moderation.sign_in import require_moderator
 from nearbeat.schemas.moderation import MAX_ACTION_NOTE_LENGTH, ActionForm, PageQuery, QueueQuery
 from nearbeat.services import moderation, moderators
 
-blueprint = Blueprint("pages", __name__)
+blueprint = APIBlueprint("pages", __name__, enable_openapi=False)
 blueprint.before_request(require_moderator)
 
 

@@ -1,6 +1,7 @@
 """Signing in as a moderator, by emailed code."""
 
-from flask import Blueprint, g, redirect, render_template, request, session, url_for
+from apiflask import APIBlueprint
+from flask import g, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
 from pydantic import ValidationError
 
@@ -17,7 +18,7 @@ CODE_ERROR_TEXTS = {
     "not_moderator": "This address doesn’t have moderator access.",
 }
 
-blueprint = Blueprint("sign_in", __name__, url_prefix="/sign-in")
+blueprint = APIBlueprint("sign_in", __name__, url_prefix="/sign-in", enable_openapi=False)
 
 
 def require_moderator() -> ResponseReturnValue | None:
