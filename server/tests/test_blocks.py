@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from tests.chat_support import get_page, send_text
+from tests.location_support import find_active_trip, start_trip
 from tests.support import create_friend, run_concurrently
 
 
@@ -19,6 +21,22 @@ def test_block_removes_each_from_the_circle_of_the_other(viewer, friend):
     viewer.put(f"/blocks/{friend.id}")
 
     assert (viewer.find_friend(friend), friend.find_friend(viewer)) == (None, None)
+
+
+def test_block_hides_the_chat_from_both(viewer, friend):
+    send_text(friend, viewer)
+
+    viewer.put(f"/blocks/{friend.id}")
+
+    assert {get_page(viewer, friend).status_code, get_page(friend, viewer).status_code} == {404}
+
+
+def test_blocking_the_only_follower_ends_the_trip(viewer, friend):
+    start_trip(viewer, friend)
+
+    viewer.put(f"/blocks/{friend.id}")
+
+    assert find_active_trip(viewer) is None
 
 
 def test_blocked_list_has_no_avatar(viewer, friend):

@@ -3,12 +3,15 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
+from sqlalchemy import select
 
 from nearbeat.extensions import db
 from nearbeat.models.messages import MessageKind
 from nearbeat.models.reports import ReportedMessage, ReportReason, ReportState
+from nearbeat.models.trips import Trip, TripState
 from nearbeat.services import accounts
 from nearbeat.services.moderation import PAGE_SIZE
+from tests.location_support import find_active_trip, start_trip
 from tests.moderation_support import (
     MODERATOR_EMAIL,
     Browser,
@@ -174,6 +177,22 @@ def test_suspension_hides_the_requests_of_the_member(browser, report, friend, st
     assert stranger.get("/friend-requests").json["incoming"] == []
 
 
+def test_suspension_ends_the_trip_of_the_member(browser, report, viewer, friend):
+    start_trip(friend, viewer)
+
+    browser.post(f"/reports/{report.id}/suspend")
+
+    assert db.session.scalar(select(Trip.state)) is TripState.ENDED
+
+
+def test_suspension_of_the_only_follower_ends_a_trip(browser, report, viewer, friend):
+    start_trip(viewer, friend)
+
+    browser.post(f"/reports/{report.id}/suspend")
+
+    assert find_active_trip(viewer) is None
+
+
 def test_suspended_member_cannot_be_suspended_again(browser, report):
     browser.post(f"/reports/{report.id}/suspend")
 
@@ -220,3 +239,7 @@ def test_action_with_an_overlong_note_changes_nothing(browser, report):
 
     db.session.refresh(report)
     assert (response.status_code, report.state) == (422, ReportState.OPEN)
+
+
+def test_openapi_document_omits_the_pages(app):
+    assert [path for path in app.spec["paths"] if path.startswith("/moderation")] == []
