@@ -1,11 +1,15 @@
+from functools import partial
 from unittest.mock import Mock
 
 import pytest
+from sqlalchemy import select
 
 from nearbeat.clock import DAY_MS, HOUR_MS
+from nearbeat.extensions import db
+from nearbeat.models.notifications import Notification
 from nearbeat.services import alerts
 from tests.reading_support import build_pressure, build_reading, upload_readings
-from tests.support import take_events
+from tests.support import create_friend, create_phone, run_concurrently, take_events
 
 
 @pytest.fixture
@@ -150,3 +154,18 @@ def test_older_heart_rate_causes_no_alert(owner, notify_heart_rate):
     upload_readings(owner, build_reading("hr", 150, age_ms=1))
 
     notify_heart_rate.assert_not_called()
+
+
+def test_concurrent_uploads_that_alert_each_other_both_succeed():
+    first = create_phone(has_plus=True)
+    second = create_friend(first)
+    for phone, other in ((first, second), (second, first)):
+        phone.share_with(other, heartRate=True)
+        phone.patch("/alert-settings", {"hrHigh": {"enabled": True, "threshold": 120}})
+        upload_readings(phone, build_reading("hr", 70, age_ms=HOUR_MS))
+    reading = build_reading("hr", 150)
+
+    run_concurrently(*(partial(upload_readings, phone, reading) for phone in (first, second)))
+
+    recipient_ids = db.session.scalars(select(Notification.user_id).filter_by(kind="hrHigh"))
+    assert sorted(recipient_ids) == sorted([first.id, second.id])

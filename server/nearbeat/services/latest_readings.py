@@ -1,6 +1,6 @@
 """Keeps `latest_readings` equal to the newest complete readings, in the caller's transaction."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from typing import NamedTuple
 from uuid import UUID
 
@@ -9,8 +9,8 @@ from sqlalchemy.dialects.mysql import insert
 
 from nearbeat.extensions import db
 from nearbeat.models.readings import LatestReading, ReadingType
-from nearbeat.schemas.readings import ReadingResponse
-from nearbeat.services.reading_rows import IS_COMPLETE, IS_OWN_TYPE, readings
+from nearbeat.schemas.readings import ReadingResponse, ReadingUpload
+from nearbeat.services.reading_rows import IS_COMPLETE, IS_OWN_TYPE, ReadingKey, get_key, readings
 
 
 class LatestChange(NamedTuple):
@@ -45,22 +45,41 @@ def load_latest(user_id: UUID) -> dict[ReadingType, ReadingResponse]:
     return {row.type: ReadingResponse(**row) for row in rows.mappings()}
 
 
-def refresh_latest(
-    user_id: UUID, reading_types: Collection[ReadingType]
+def update_latest(
+    user_id: UUID,
+    previous: Mapping[ReadingType, ReadingResponse],
+    added: Collection[ReadingUpload],
+    stale_keys: Collection[ReadingKey],
 ) -> dict[ReadingType, LatestChange]:
-    """Recompute the latest reading of `reading_types`. Return those that changed."""
-    connection = db.session.connection()
-    previous = load_latest(user_id)
+    """Advance `previous` by the `added` samples, and recompute the types of `stale_keys`.
+
+    Return the latest readings that changed.
+    """
+    candidates: dict[ReadingType, ReadingResponse | None] = {}
+    newest_samples = {sample.type: sample for sample in sorted(added, key=get_key)}
+    for reading_type, sample in newest_samples.items():
+        if reading_type not in previous or sample.measured_at > previous[reading_type].measured_at:
+            candidates[reading_type] = ReadingResponse.model_validate(sample)
+    for reading_type in sorted({key.type for key in stale_keys}):
+        candidates[reading_type] = find_newest(user_id, reading_type)
+
     changes = {}
-    for reading_type in sorted(reading_types):
-        parameters = {"user_id": user_id, "type": reading_type}
-        row = connection.execute(NEWEST_QUERY, parameters).mappings().first()
-        current = None if row is None else ReadingResponse(**row)
-        if current == previous.get(reading_type):
-            continue
-        if current is None:
-            connection.execute(DELETE_STATEMENT, parameters)
-        else:
-            connection.execute(UPSERT_STATEMENT, vars(current) | parameters)
-        changes[reading_type] = LatestChange(previous.get(reading_type), current)
+    for reading_type, current in candidates.items():
+        if current != previous.get(reading_type):
+            write_latest(user_id, reading_type, current)
+            changes[reading_type] = LatestChange(previous.get(reading_type), current)
     return changes
+
+
+def find_newest(user_id: UUID, reading_type: ReadingType) -> ReadingResponse | None:
+    parameters = {"user_id": user_id, "type": reading_type}
+    row = db.session.connection().execute(NEWEST_QUERY, parameters).mappings().first()
+    return None if row is None else ReadingResponse(**row)
+
+
+def write_latest(user_id: UUID, reading_type: ReadingType, reading: ReadingResponse | None) -> None:
+    parameters = {"user_id": user_id, "type": reading_type}
+    if reading is None:
+        db.session.connection().execute(DELETE_STATEMENT, parameters)
+    else:
+        db.session.connection().execute(UPSERT_STATEMENT, vars(reading) | parameters)

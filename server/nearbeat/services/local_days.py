@@ -22,3 +22,9 @@ def get_possible_instants(local_date: date) -> range:
         get_day_start(local_date, MAX_UTC_OFFSET_MINUTES),
         get_day_start(local_date, MIN_UTC_OFFSET_MINUTES) + DAY_MS,
     )
+
+
+def get_possible_dates(instant: int) -> set[date]:
+    """Return the dates that the time zones have at `instant`."""
+    offsets = (MIN_UTC_OFFSET_MINUTES, 0, MAX_UTC_OFFSET_MINUTES)
+    return {get_local_date(instant, offset) for offset in offsets}

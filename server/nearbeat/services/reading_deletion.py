@@ -58,7 +58,8 @@ def delete_expired_batch(user_id: UUID, cutoff: int) -> None:
     deleted_keys = reading_rows.delete_matching(user_id, is_expired, limit=RETENTION_BATCH_SIZE)
     stale_keys = reading_rows.include_other_halves(deleted_keys)
     daily_summaries.rebuild_days(user_id, stale_keys)
-    latest_readings.refresh_latest(user_id, {key.type for key in stale_keys})
+    latest = latest_readings.load_latest(user_id)
+    latest_readings.update_latest(user_id, latest, added=[], stale_keys=stale_keys)
 
     oldest_instants = db.session.scalars(
         select(func.min(Reading.measured_at))

@@ -16,7 +16,9 @@ from nearbeat.clock import get_current_time
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
 from nearbeat.models.readings import PRESSURE_TYPES, Reading, ReadingType
+from nearbeat.schemas.base import MAX_TIMESTAMP
 from nearbeat.schemas.readings import ReadingUpload
+from nearbeat.services.local_days import get_possible_dates
 
 
 class ReadingKey(NamedTuple):
@@ -44,12 +46,12 @@ IS_COMPLETE = or_(
     ),
 )
 IS_OWN_TYPE = and_(readings.c.user_id == bindparam("user_id"), readings.c.type == bindparam("type"))
-IS_AT_INSTANTS = and_(IS_OWN_TYPE, readings.c.measured_at.in_(bindparam("instants")))
+IS_AT_INSTANTS = readings.c.measured_at.in_(bindparam("instants"))
 
 KEYS_QUERY = select(readings.c.type, readings.c.measured_at, readings.c.local_date)
 TYPE_QUERY = KEYS_QUERY.add_columns(readings.c.value, readings.c.record_id).where(IS_OWN_TYPE)
-SAMPLES_QUERY = TYPE_QUERY.where(readings.c.measured_at.in_(bindparam("instants")))
-DELETE_STATEMENT = delete(Reading).where(IS_AT_INSTANTS)
+SAMPLES_QUERY = TYPE_QUERY.where(IS_AT_INSTANTS)
+DELETE_STATEMENT = delete(Reading).where(IS_OWN_TYPE, IS_AT_INSTANTS)
 INSERT_STATEMENT = insert(Reading)
 UPSERT_STATEMENT = INSERT_STATEMENT.on_duplicate_key_update(
     value=INSERT_STATEMENT.inserted.value, record_id=INSERT_STATEMENT.inserted.record_id
@@ -61,17 +63,23 @@ def get_key(reading: ReadingUpload | AnyRow) -> ReadingKey:
 
 
 def store_samples(
-    user_id: UUID, reading_type: ReadingType, samples: Sequence[ReadingUpload]
+    user_id: UUID,
+    reading_type: ReadingType,
+    samples: Sequence[ReadingUpload],
+    stored_until: int = MAX_TIMESTAMP,
 ) -> tuple[list[ReadingUpload], list[ReadingKey]]:
-    """Store `samples`, one per instant. Return the added samples and the keys of revised ones."""
+    """Store `samples`, one per instant. Return the added samples and the keys of revised ones.
+
+    No stored sample is newer than `stored_until`, so later `samples` need no duplicate check.
+    """
     unique: dict[int, ReadingUpload] = {}
     for sample in samples:
         if sample.measured_at not in unique or unique[sample.measured_at].record_id is None:
             unique[sample.measured_at] = sample
 
-    parameters = {"user_id": user_id, "type": reading_type, "instants": list(unique)}
+    instants = [instant for instant in unique if instant <= stored_until]
     updated, revised_keys = [], []
-    for stored in db.session.connection().execute(SAMPLES_QUERY, parameters):
+    for stored in load_samples(user_id, reading_type, instants):
         sample = unique.pop(stored.measured_at)
         if is_update(stored, sample):
             updated.append(sample)
@@ -81,6 +89,13 @@ def store_samples(
     added = list(unique.values())
     write_readings(user_id, added + updated)
     return added, revised_keys
+
+
+def load_samples(user_id: UUID, reading_type: ReadingType, instants: list[int]) -> Sequence[AnyRow]:
+    if not instants:
+        return []
+    parameters = {"user_id": user_id, "type": reading_type, "instants": instants}
+    return db.session.connection().execute(SAMPLES_QUERY, parameters).all()
 
 
 def is_update(stored: AnyRow, sample: ReadingUpload) -> bool:
@@ -149,5 +164,11 @@ def delete_keys(user_id: UUID, keys: Collection[ReadingKey]) -> None:
 
 def include_other_halves(keys: Collection[ReadingKey]) -> set[ReadingKey]:
     """Add the other half of each blood pressure key, since a change affects the whole pair."""
-    pressure_keys = [key for key in keys if key.type in PRESSURE_TYPES]
-    return {*keys, *(key._replace(type=half) for key in pressure_keys for half in PRESSURE_TYPES)}
+    instants = {key.measured_at for key in keys if key.type in PRESSURE_TYPES}
+    # Halves that were uploaded from different time zones can have different dates.
+    return set(keys) | {
+        ReadingKey(half, instant, local_date)
+        for instant in instants
+        for half in PRESSURE_TYPES
+        for local_date in get_possible_dates(instant)
+    }

@@ -1,7 +1,7 @@
 """Uploads of readings from the phone's health store."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -9,9 +9,14 @@ from sqlalchemy.dialects.mysql import insert
 
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
-from nearbeat.models.readings import PRESSURE_TYPES, TOTAL_TYPES, HealthState
+from nearbeat.models.readings import PRESSURE_TYPES, TOTAL_TYPES, HealthState, ReadingType
 from nearbeat.models.users import User
-from nearbeat.schemas.readings import ReadingBatch, ReadingBatchResult, ReadingUpload
+from nearbeat.schemas.readings import (
+    ReadingBatch,
+    ReadingBatchResult,
+    ReadingResponse,
+    ReadingUpload,
+)
 from nearbeat.services import daily_summaries, latest_readings, reading_events, reading_rows
 from nearbeat.services.reading_rows import ReadingKey, get_key
 from nearbeat.services.reading_validation import partition_batch
@@ -32,8 +37,9 @@ def upload_readings(user_id: UUID, batch: ReadingBatch) -> ReadingBatchResult:
     accepted, rejected = partition_batch(batch, state.deleted_until)
     update_state(user_id, state, batch.utc_offset_minutes, accepted)
 
+    latest = latest_readings.load_latest(user_id)
     deleted_keys = reading_rows.delete_records(user_id, batch.deleted_record_ids)
-    added, replaced_keys = store_readings(user_id, accepted)
+    added, replaced_keys = store_readings(user_id, accepted, latest)
     stale_keys = reading_rows.include_other_halves(deleted_keys + replaced_keys)
     changed_keys = [*stale_keys, *map(get_key, added)]
 
@@ -41,15 +47,14 @@ def upload_readings(user_id: UUID, batch: ReadingBatch) -> ReadingBatchResult:
         # Merging comes first, because a rebuilt day already includes the added samples.
         daily_summaries.add_samples(user_id, added)
         daily_summaries.rebuild_days(user_id, stale_keys)
-        changed_types = {key.type for key in changed_keys}
-        latest_changes = latest_readings.refresh_latest(user_id, changed_types)
+        latest_changes = latest_readings.update_latest(user_id, latest, added, stale_keys)
         reading_events.publish_changes(user_id, changed_keys, latest_changes)
     db.session.commit()
     return ReadingBatchResult(rejected=rejected)
 
 
 def store_readings(
-    user_id: UUID, uploads: Sequence[ReadingUpload]
+    user_id: UUID, uploads: Sequence[ReadingUpload], latest: Mapping[ReadingType, ReadingResponse]
 ) -> tuple[list[ReadingUpload], list[ReadingKey]]:
     """Return the samples that a summary can merge, and the keys whose days need a rebuild."""
     uploads_by_type = defaultdict(list)
@@ -61,13 +66,17 @@ def store_readings(
     for reading_type, type_uploads in uploads_by_type.items():
         if reading_type in TOTAL_TYPES:
             stale_keys += reading_rows.store_totals(user_id, reading_type, type_uploads)
-            continue
-        added, revised_keys = reading_rows.store_samples(user_id, reading_type, type_uploads)
-        stale_keys += revised_keys
-        if reading_type in PRESSURE_TYPES:
-            stale_keys += map(get_key, added)
+        elif reading_type in PRESSURE_TYPES:
+            # Only a rebuild can tell whether an added half completes a pair.
+            added, revised_keys = reading_rows.store_samples(user_id, reading_type, type_uploads)
+            stale_keys += [*map(get_key, added), *revised_keys]
         else:
+            stored_until = latest[reading_type].measured_at if reading_type in latest else 0
+            added, revised_keys = reading_rows.store_samples(
+                user_id, reading_type, type_uploads, stored_until
+            )
             mergeable += added
+            stale_keys += revised_keys
     return mergeable, stale_keys
 
 
