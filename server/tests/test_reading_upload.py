@@ -80,6 +80,7 @@ def test_another_record_at_the_same_instant_is_ignored(viewer):
         ({"measuredAt": 10**30}, "malformed"),
         ({"localDate": "2027-02-30"}, "malformed"),
         ({"recordId": "a" * 129}, "malformed"),
+        ({"recordId": "a\0"}, "malformed"),
         ({"recordId": "\ud800"}, "malformed"),
         ({"value": 0}, "out_of_range"),
         ({"value": 301}, "out_of_range"),

@@ -12,7 +12,9 @@ from nearbeat.schemas.base import MAX_BATCH_SIZE, RequestModel, ResponseModel, T
 MIN_UTC_OFFSET_MINUTES = -12 * 60
 MAX_UTC_OFFSET_MINUTES = 14 * 60
 
-RecordId = Annotated[str, Field(min_length=1, max_length=MAX_RECORD_ID_LENGTH)]
+RecordId = Annotated[
+    str, Field(min_length=1, max_length=MAX_RECORD_ID_LENGTH, pattern=r"^[^\x00]*$")
+]
 
 
 class Measurement(ResponseModel):
