@@ -223,7 +223,7 @@ def test_follower_who_opted_out_is_not_notified(viewer, friend, trip):
     assert list_notification_bodies(viewer, NotificationKind.TRIP_ARRIVED) == []
 
 
-def test_turning_trips_off_removes_that_follower_for_good(viewer, friend):
+def test_turning_trips_off_removes_that_follower_permanently(viewer, friend):
     other = create_friend(friend)
     start_trip(friend, viewer, other)
 

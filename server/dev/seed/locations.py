@@ -141,7 +141,7 @@ def seed_locations(members: dict[str, User]) -> None:
 
     for name, path, age_ms in RECORDED_WALKS:
         points = build_points(path, TravelMode.WALK, now - age_ms)
-        route_recording.record_stretch(members[name].id, points, trip_start_times=[])
+        route_recording.record_segment(members[name].id, points, trip_start_times=[])
 
     maya = members["Maya"]
     points = build_points(QUEEN_STREET_WALK, TravelMode.WALK, now)

@@ -29,7 +29,7 @@ class LocationSettings(Base):
 
 
 class Route(Base):
-    """The summary of a trip's points, under the trip's id, or of a stretch of recorded movement."""
+    """The summary of a trip's points, under the trip's id, or of recorded movement."""
 
     __tablename__ = "routes"
     __table_args__ = (Index(None, "user_id", "ended_at"), TABLE_OPTIONS)

@@ -95,8 +95,10 @@ def commit_points(user_id: UUID, state: AnyRow, points: list[Location]) -> None:
 
 
 def store_history(user_id: UUID, state: AnyRow, points: list[Location]) -> None:
-    if state.recording_since is not None or points[0].recorded_at <= state.last_trip_ended_at:
-        nearby_trips = route_recording.list_nearby_trips(user_id, points)
+    # A trip that ended earlier neither contains `points` nor separates them from a route.
+    earliest_end = points[0].recorded_at - route_recording.ROUTE_GAP_MS
+    if state.last_trip_ended_at >= earliest_end:
+        nearby_trips = route_recording.list_trips_since(user_id, earliest_end)
     else:
         nearby_trips = [state.Trip] if state.Trip else []
     route_recording.store_points(user_id, points, nearby_trips, state.recording_since)

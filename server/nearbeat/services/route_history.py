@@ -26,6 +26,7 @@ PAGE_SIZE = 30
 MAX_PATH_POINT_COUNT = 1000
 # Less than this is a phone at rest, not recorded movement.
 MIN_RECORDED_DISTANCE_M = 100
+# Small, because each deleted row cascades to its points.
 DELETION_BATCH_SIZE = 100
 
 

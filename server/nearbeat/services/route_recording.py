@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import or_, select, update
+from sqlalchemy import bindparam, or_, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from nearbeat.clock import MINUTE_MS
@@ -24,6 +24,20 @@ MAX_THUMBNAIL_SAMPLE_COUNT = 32
 
 POINT_INSERT = insert(LocationPoint.metadata.tables[LocationPoint.__tablename__])
 POINT_INSERT_ONCE = POINT_INSERT.on_duplicate_key_update(user_id=POINT_INSERT.inserted.user_id)
+STORED_TIMES_QUERY = select(LocationPoint.recorded_at).where(
+    LocationPoint.user_id == bindparam("user_id"),
+    LocationPoint.recorded_at.between(bindparam("start"), bindparam("end")),
+)
+OVERLAPPING_ROUTES_QUERY = (
+    select(Route)
+    .where(
+        Route.user_id == bindparam("user_id"),
+        Route.trip_id.is_(None),
+        Route.ended_at > bindparam("start"),
+        Route.started_at < bindparam("end"),
+    )
+    .order_by(Route.ended_at)
+)
 
 
 def insert_points(user_id: UUID, route_id: UUID, points: list[Location]) -> None:
@@ -98,9 +112,8 @@ def summarize_trip(trip: Trip) -> None:
         route.ended_at = max(route.ended_at, trip.ended_at)
 
 
-def list_nearby_trips(user_id: UUID, points: list[Location]) -> Sequence[Trip]:
-    """Return the trips that can contain `points` or separate them from a route, oldest first."""
-    earliest_end = points[0].recorded_at - ROUTE_GAP_MS
+def list_trips_since(user_id: UUID, earliest_end: int) -> Sequence[Trip]:
+    """Return the trips that are active or ended at `earliest_end` or later, oldest first."""
     return db.session.scalars(
         select(Trip)
         .filter_by(user_id=user_id)
@@ -122,8 +135,8 @@ def store_points(
             remaining = store_trip_points(trips[started_count - 1], remaining)
         if recording_since is not None:
             recorded = [point for point in remaining if point.recorded_at >= recording_since]
-            for stretch in split_at_gaps(exclude_stored(user_id, recorded)):
-                record_stretch(user_id, stretch, start_times)
+            for segment in split_at_gaps(exclude_stored(user_id, recorded)):
+                record_segment(user_id, segment, start_times)
 
 
 def store_trip_points(trip: Trip, points: list[Location]) -> list[Location]:
@@ -138,56 +151,50 @@ def store_trip_points(trip: Trip, points: list[Location]) -> list[Location]:
 
 
 def exclude_stored(user_id: UUID, points: list[Location]) -> list[Location]:
-    stored_times = set(
-        db.session.scalars(
-            select(LocationPoint.recorded_at)
-            .filter_by(user_id=user_id)
-            .where(LocationPoint.recorded_at.in_([point.recorded_at for point in points]))
-        )
-    )
+    if not points:
+        return []
+    parameters = {"user_id": user_id, "start": points[0].recorded_at, "end": points[-1].recorded_at}
+    stored_times = set(db.session.connection().scalars(STORED_TIMES_QUERY, parameters))
     return [point for point in points if point.recorded_at not in stored_times]
 
 
 def split_at_gaps(points: list[Location]) -> list[list[Location]]:
-    stretches: list[list[Location]] = []
+    segments: list[list[Location]] = []
     for point in points:
-        if not stretches or point.recorded_at - stretches[-1][-1].recorded_at >= ROUTE_GAP_MS:
-            stretches.append([])
-        stretches[-1].append(point)
-    return stretches
+        if not segments or point.recorded_at - segments[-1][-1].recorded_at >= ROUTE_GAP_MS:
+            segments.append([])
+        segments[-1].append(point)
+    return segments
 
 
 def list_adjacent_routes(
-    user_id: UUID, stretch: list[Location], trip_start_times: list[int]
+    user_id: UUID, segment: list[Location], trip_start_times: list[int]
 ) -> list[Route]:
-    """Return the recorded routes that neither a gap nor a trip separates from `stretch`."""
-    routes = db.session.scalars(
-        select(Route)
-        .filter_by(user_id=user_id, trip_id=None)
-        .where(
-            Route.ended_at > stretch[0].recorded_at - ROUTE_GAP_MS,
-            Route.started_at < stretch[-1].recorded_at + ROUTE_GAP_MS,
-        )
-        .order_by(Route.ended_at)
-    )
-    started_count = bisect_right(trip_start_times, stretch[0].recorded_at)
+    """Return the recorded routes that neither a gap nor a trip separates from `segment`."""
+    parameters = {
+        "user_id": user_id,
+        "start": segment[0].recorded_at - ROUTE_GAP_MS,
+        "end": segment[-1].recorded_at + ROUTE_GAP_MS,
+    }
+    routes = db.session.scalars(OVERLAPPING_ROUTES_QUERY, parameters)
+    started_count = bisect_right(trip_start_times, segment[0].recorded_at)
     return [
         route for route in routes if bisect_right(trip_start_times, route.ended_at) == started_count
     ]
 
 
-def record_stretch(user_id: UUID, stretch: list[Location], trip_start_times: list[int]) -> None:
-    started_at = stretch[0].recorded_at
-    routes = list_adjacent_routes(user_id, stretch, trip_start_times)
+def record_segment(user_id: UUID, segment: list[Location], trip_start_times: list[int]) -> None:
+    started_at = segment[0].recorded_at
+    routes = list_adjacent_routes(user_id, segment, trip_start_times)
     if not routes:
         routes = [Route(user_id=user_id, started_at=started_at, ended_at=started_at)]
         db.session.add(routes[0])
         db.session.flush()
     route, *later_routes = routes
-    insert_points(user_id, route.id, stretch)
+    insert_points(user_id, route.id, segment)
 
     if route.ended_at <= started_at and not later_routes:
-        extend_summary(route, stretch)
+        extend_summary(route, segment)
         return
     # Late points fall before the route's end, or close the gap to the next route.
     for later_route in later_routes:
