@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -5,9 +6,11 @@ import pytest
 import time_machine
 from hypothesis import settings
 
-from dev.app import create_app
+from dev.app import build_settings, create_app
 from dev.database import build_database_url, create_database, drop_database, migrate_database
 from dev.smtp_sink import SmtpSink
+from nearbeat.gateways.production import build_gateways
+from tests.app_store_signer import AppStoreSigner
 from tests.support import ApiClient, create_friend, create_phone, delete_all_rows
 
 settings.register_profile("deterministic", derandomize=True, database=None, deadline=None)
@@ -54,6 +57,19 @@ def clock():
 def client(app):
     """A client without a token."""
     return app.test_client()
+
+
+@pytest.fixture
+def app_store_verifier(app, monkeypatch, tmp_path):
+    """Verify App Store notifications as production does, but with a test root and without OCSP."""
+    root_file = tmp_path / "root.cer"
+    root_file.write_bytes(AppStoreSigner().root_certificate)
+    app_settings = build_settings(
+        apple_root_certificate_files=[root_file], apple_app_id=1, apple_check_revocation=False
+    )
+    verifier = build_gateways(app_settings).app_store_notification_verifier
+    gateways = replace(app.extensions["gateways"], app_store_notification_verifier=verifier)
+    monkeypatch.setitem(app.extensions, "gateways", gateways)
 
 
 @pytest.fixture
