@@ -6,9 +6,28 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.background import BackgroundScheduler
 from flask import Flask
 
-from nearbeat.services import sessions, sign_in_codes
+from nearbeat.services import (
+    accounts,
+    billing,
+    notifications,
+    pins,
+    reading_deletion,
+    route_history,
+    sessions,
+    sign_in_codes,
+    trip_jobs,
+)
 
 JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
+    trip_jobs.refresh_etas: timedelta(minutes=5),
+    trip_jobs.expire_trips: timedelta(minutes=1),
+    trip_jobs.send_reminders: timedelta(minutes=1),
+    billing.refresh_google_play_entitlements: timedelta(minutes=1),
+    accounts.purge_deleted_accounts: timedelta(minutes=10),
+    pins.delete_unshared_pins: timedelta(minutes=15),
+    route_history.delete_expired_routes: timedelta(hours=1),
+    reading_deletion.delete_expired_readings: timedelta(hours=6),
+    notifications.delete_expired_notifications: timedelta(hours=1),
     sign_in_codes.delete_expired_codes: timedelta(hours=1),
     sessions.delete_idle_sessions: timedelta(hours=1),
 }
