@@ -1,0 +1,59 @@
+import { createStore } from 'zustand';
+
+import { openLiveAccount } from './openLiveAccount';
+import { deleteAccountData } from '@/stores/accountStorage';
+
+/**
+ * Opens and closes the account as the session changes. In `store`, `account` is undefined until
+ * the keychain has been read, and null when signed out.
+ */
+export function createAccountSwitcher({ adapters, connection, session, sendRequest }) {
+	const store = createStore(() => ({ account: undefined }));
+	let lastSwitch = Promise.resolve();
+
+	/** Closes the open account, then opens the result of `openAccount`. Switches run in series. */
+	function switchAccount(openAccount) {
+		lastSwitch = lastSwitch
+			.then(async () => {
+				const previous = store.getState().account;
+				if (previous) {
+					store.setState({ account: null });
+					await previous.close();
+				}
+				store.setState({ account: await openAccount() });
+			})
+			.catch(console.error);
+		return lastSwitch;
+	}
+
+	async function openSessionAccount() {
+		const { tokens } = session.store.getState();
+		if (!tokens) {
+			await deleteAccountData(adapters.storage);
+			return null;
+		}
+		const credentials = session.createCredentials();
+		return openLiveAccount({
+			userId: tokens.userId,
+			adapters,
+			connection,
+			credentials,
+			sendRequest,
+		});
+	}
+
+	session.store.subscribe(({ tokens }, previous) => {
+		const isRefresh = tokens && previous.tokens;
+		if (!isRefresh) switchAccount(openSessionAccount);
+	});
+
+	return {
+		store,
+		/** Resolves to the open account, or null. It rejects while the keychain is locked. */
+		async loadAccount() {
+			if (session.store.getState().tokens === undefined) await session.restoreTokens();
+			await lastSwitch;
+			return store.getState().account;
+		},
+	};
+}

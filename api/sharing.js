@@ -1,0 +1,9 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createSharingApi(sendRequest) {
+	return {
+		/** @type {(friendId: string, data: Schemas['SharePolicyUpdate']) => Promise<Schemas['SharePolicyResponse']>} */
+		updateSharePolicy: (friendId, data) =>
+			sendRequest({ method: 'PATCH', url: `/friends/${friendId}/sharing`, data }),
+	};
+}

@@ -1,0 +1,41 @@
+const palette = require('./constants/palette.json');
+
+module.exports = {
+	name: 'Nearbeat',
+	slug: 'nearbeat',
+	scheme: 'nearbeat',
+	version: '1.0.0',
+	platforms: ['ios', 'android'],
+	orientation: 'portrait',
+	userInterfaceStyle: 'automatic',
+	ios: { bundleIdentifier: 'app.nearbeat' },
+	android: {
+		package: 'app.nearbeat',
+		// The cache holds health and location data.
+		allowBackup: false,
+	},
+	plugins: [
+		['expo-router', { sitemap: false }],
+		'expo-font',
+		'expo-localization',
+		'expo-background-task',
+		['expo-secure-store', { faceIDPermission: false }],
+		[
+			'expo-splash-screen',
+			{
+				backgroundColor: palette.light.background,
+				dark: { backgroundColor: palette.dark.background },
+			},
+		],
+		// Health Connect needs API level 26.
+		['expo-build-properties', { android: { minSdkVersion: 26 } }],
+		[
+			'expo-image-picker',
+			{
+				photosPermission: 'Nearbeat uses the photo you choose as your profile picture.',
+				cameraPermission: false,
+				microphonePermission: false,
+			},
+		],
+	],
+};

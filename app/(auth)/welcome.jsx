@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import { View } from 'react-native';
+
+import { PreviewButton } from '@/components/preview/PreviewButton';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { CircleIllustration } from '@/components/welcome/CircleIllustration';
+
+export default function WelcomeScreen() {
+	const router = useRouter();
+	return (
+		<Screen
+			contentClassName="items-center justify-center gap-7 pt-4"
+			footer={
+				<View className="gap-2.5 px-2">
+					<Button icon={Mail} label="Continue with email" onPress={() => router.push('/sign-in')} />
+					<PreviewButton />
+					<Text variant="caption" className="pt-1 text-center">
+						Not a medical device or an emergency service.
+					</Text>
+				</View>
+			}
+		>
+			<CircleIllustration />
+			<View className="gap-2.5">
+				<Text role="heading" variant="display" className="text-center">
+					Nearbeat
+				</Text>
+				<Text className="text-center text-heading text-muted">
+					{
+						'Feel close to the people you love.\nShare your heartbeat and your way home, only with friends you choose.'
+					}
+				</Text>
+			</View>
+		</Screen>
+	);
+}

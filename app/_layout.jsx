@@ -1,0 +1,52 @@
+import '../global.css';
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { PortalHost } from '@rn-primitives/portal';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { AppTheme } from '@/components/shell/AppTheme';
+import { ToastHost } from '@/components/shell/ToastHost';
+import { useApp } from '@/hooks/useApp';
+
+const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+	const { account } = useStore(useApp().accounts.store);
+	const [areFontsLoaded, fontError] = useFonts(FONTS);
+	const isReady = account !== undefined && (areFontsLoaded || Boolean(fontError));
+
+	useEffect(() => {
+		if (isReady) SplashScreen.hide();
+	}, [isReady]);
+
+	if (!isReady) return null;
+	return (
+		<GestureHandlerRootView style={{ flex: 1 }}>
+			<KeyboardProvider>
+				<AppTheme>
+					<Stack screenOptions={{ headerShown: false }}>
+						<Stack.Protected guard={Boolean(account)}>
+							<Stack.Screen name="(account)" />
+						</Stack.Protected>
+						<Stack.Protected guard={!account}>
+							<Stack.Screen name="(auth)" />
+						</Stack.Protected>
+					</Stack>
+					<PortalHost />
+					<ToastHost />
+				</AppTheme>
+			</KeyboardProvider>
+		</GestureHandlerRootView>
+	);
+}

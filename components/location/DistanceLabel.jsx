@@ -1,0 +1,3 @@
+export function DistanceLabel() {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function HealthStep() {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function LocationStep() {
+	return null;
+}

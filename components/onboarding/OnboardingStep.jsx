@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
+
+function ProgressDots({ index, count }) {
+	return (
+		<View
+			accessible
+			role="progressbar"
+			aria-label={`Step ${index + 1} of ${count}`}
+			className="h-14 flex-row items-center justify-center gap-1.5"
+		>
+			{Array.from({ length: count }, (_, dotIndex) => (
+				<View
+					key={dotIndex}
+					className={cn(
+						'h-1.5 rounded-full',
+						dotIndex === index ? 'w-6 bg-tint' : 'w-1.5 bg-muted/40',
+					)}
+				/>
+			))}
+		</View>
+	);
+}
+
+/**
+ * One page of onboarding. `step` is `{ index, count, goToNext }`, and `action` the props of the
+ * main `Button`. The second button skips the page, unless `skipLabel` is null.
+ */
+export function OnboardingStep({
+	step,
+	icon,
+	iconColor,
+	title,
+	message,
+	action,
+	skipLabel = 'Not now',
+	children,
+}) {
+	return (
+		<Screen
+			header={<ProgressDots index={step.index} count={step.count} />}
+			footer={
+				<View className="gap-1">
+					<Button {...action} />
+					{skipLabel && <Button variant="link" label={skipLabel} onPress={step.goToNext} />}
+				</View>
+			}
+		>
+			<View className="items-center gap-2 pb-3 pt-2">
+				{icon && <IconTile icon={icon} color={iconColor} size={64} />}
+				<Text role="heading" variant="title" className="pt-2 text-center">
+					{title}
+				</Text>
+				<Text className="text-center text-muted">{message}</Text>
+			</View>
+			{children}
+		</Screen>
+	);
+}

@@ -1,0 +1,3 @@
+export function PreviewButton() {
+	return null;
+}

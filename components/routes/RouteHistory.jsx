@@ -1,0 +1,3 @@
+export function RouteHistory() {
+	return null;
+}

@@ -1,0 +1,36 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { WindowOverlay } from '@/components/ui/WindowOverlay';
+
+function ToastCard({ icon, color, text }) {
+	if (!text) return null;
+	return (
+		<View
+			role="alert"
+			className="mx-4 max-w-[92%] flex-row items-center gap-2.5 rounded-card border border-border bg-card px-4 py-3 shadow-lg shadow-black/30"
+		>
+			<Icon icon={icon} color={color} />
+			<Text className="shrink font-medium">{text}</Text>
+		</View>
+	);
+}
+
+const TOAST_VIEWS = {
+	success: ({ text1 }) => <ToastCard icon={CircleCheck} color="success" text={text1} />,
+	error: ({ text1 }) => <ToastCard icon={CircleAlert} color="destructive" text={text1} />,
+};
+
+export function ToastHost() {
+	const { top } = useSafeAreaInsets();
+	return (
+		<WindowOverlay>
+			<Toast config={TOAST_VIEWS} topOffset={top + 12} />
+		</WindowOverlay>
+	);
+}

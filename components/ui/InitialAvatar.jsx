@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { getInitial } from '@/lib/text';
+
+export function InitialAvatar({ name, color, size }) {
+	return (
+		<View
+			aria-hidden
+			className="items-center justify-center rounded-full"
+			style={{ width: size, height: size, backgroundColor: color }}
+		>
+			<Text
+				allowFontScaling={false}
+				className="font-semibold text-white"
+				style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}
+			>
+				{getInitial(name)}
+			</Text>
+		</View>
+	);
+}

@@ -1,0 +1,32 @@
+import { cva } from 'class-variance-authority';
+import { Text as NativeText } from 'react-native';
+
+import { cn } from '@/lib/cn';
+
+const textVariants = cva('font-normal text-foreground', {
+	variants: {
+		variant: {
+			display: 'font-bold text-display',
+			title: 'font-bold text-title',
+			value: 'font-bold text-value',
+			subtitle: 'font-semibold text-subtitle',
+			heading: 'font-semibold text-heading',
+			body: 'text-body',
+			caption: 'text-caption text-muted',
+		},
+	},
+	defaultVariants: { variant: 'body' },
+});
+
+const LARGE_VARIANTS = ['display', 'title', 'value', 'subtitle'];
+
+/** A nested `Text` does not inherit: it needs its own `variant`. */
+export function Text({ variant, className, ...props }) {
+	return (
+		<NativeText
+			className={cn(textVariants({ variant }), className)}
+			maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+			{...props}
+		/>
+	);
+}

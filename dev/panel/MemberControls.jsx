@@ -1,0 +1,26 @@
+import axios from 'axios';
+import { reloadAppAsync } from 'expo';
+
+import { PanelButton, PanelSection } from './controls';
+import { deleteAccountData } from '@/stores/accountStorage';
+import { TOKENS_KEY } from '@/stores/session';
+
+const SEEDED_NAMES = ['Alex', 'Maya', 'Jonas', 'Priya', 'Dad', 'Theo', 'Noor'];
+
+export function MemberControls({ fakes }) {
+	async function signInAs(name) {
+		const email = `${name.toLowerCase()}@example.com`;
+		const { data: tokens } = await axios.post(`${fakes.serverUrl}/dev/sessions`, { email });
+		await deleteAccountData(fakes.storage);
+		await fakes.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
+		await reloadAppAsync();
+	}
+
+	return (
+		<PanelSection title="Sign in as">
+			{SEEDED_NAMES.map((name) => (
+				<PanelButton key={name} label={name} onPress={() => signInAs(name)} />
+			))}
+		</PanelSection>
+	);
+}

@@ -1,0 +1,72 @@
+/** @typedef {import('@/api/schema').components['schemas']['Circle.Friend']} Friend */
+
+import { SHARING_TYPES, TIMED_SHARING_TYPES } from '@/constants/sharing';
+
+/**
+ * Drops the data of `friend` that `friend.access` does not allow. Every change to a cached friend
+ * passes through here, so a late event cannot restore revoked data.
+ * @param {Friend} friend
+ */
+export function removeUnsharedData(friend) {
+	const { access, heartRate, location } = friend;
+	const trip = access.trips && friend.trip?.state === 'active' ? friend.trip : undefined;
+	const isTripLocation = trip && location?.recordedAt >= trip.startedAt;
+	const isSharedLocation =
+		access.location && (!access.isLocationApproximate || location?.isApproximate);
+	return {
+		...friend,
+		trip,
+		heartRate: access.heartRate ? heartRate : undefined,
+		location: isTripLocation || isSharedLocation ? location : undefined,
+	};
+}
+
+/** Returns what both `current` and `announced` allow: an event can revoke, only a fetch grants. */
+export function intersectAccess(current, announced) {
+	const switches = SHARING_TYPES.map((type) => [type, current[type] && announced[type]]);
+	return {
+		...announced,
+		...Object.fromEntries(switches),
+		isLocationApproximate: current.isLocationApproximate || announced.isLocationApproximate,
+	};
+}
+
+function expireSharing(sharing, now) {
+	const expiredTypes = TIMED_SHARING_TYPES.filter((type) => sharing[`${type}EndsAt`] <= now);
+	const changes = expiredTypes.flatMap((type) => [
+		[type, false],
+		[`${type}EndsAt`, undefined],
+	]);
+	return { ...sharing, ...Object.fromEntries(changes) };
+}
+
+/** Ends the timed sharing and the status of `friend` that are over at `now`. */
+export function applyExpiry(friend, now) {
+	return removeUnsharedData({
+		...friend,
+		access: expireSharing(friend.access, now),
+		policy: expireSharing(friend.policy, now),
+		status: friend.status?.expiresAt > now ? friend.status : undefined,
+	});
+}
+
+/** Returns the earliest instant at which `applyExpiry` changes one of `friends`, or Infinity. */
+export function findNextExpiry(friends) {
+	const instants = friends.flatMap(({ access, policy, status }) => [
+		status?.expiresAt,
+		...TIMED_SHARING_TYPES.flatMap((type) => [access[`${type}EndsAt`], policy[`${type}EndsAt`]]),
+	]);
+	return Math.min(...instants.filter(Boolean));
+}
+
+const nameCollator = new Intl.Collator();
+
+/** Orders friends on a trip first, then by name. */
+export function sortFriends(friends) {
+	return [...friends].sort(
+		(first, second) =>
+			Boolean(second.trip) - Boolean(first.trip) ||
+			nameCollator.compare(first.displayName, second.displayName) ||
+			nameCollator.compare(first.id, second.id),
+	);
+}

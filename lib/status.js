@@ -1,0 +1,3 @@
+export function formatStatus({ emoji, text }) {
+	return `${emoji} ${text}`.trim();
+}
