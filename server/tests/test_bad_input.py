@@ -110,6 +110,18 @@ def test_invalid_query_parameter_is_refused_with_its_name(send_input, operation,
         assert name in send_input(operation, query_string=query).json["fields"]
 
 
+def test_object_with_many_unknown_keys_gets_a_single_error(send_input):
+    body = json.dumps(dict.fromkeys(range(50_000), 0))
+
+    assert len(send_input("POST /sign-in-codes", data=body).json["fields"]) == 1
+
+
+def test_syntax_error_names_its_position(send_input):
+    response = send_input("PATCH /me", data=b'{"displayName": "Ada",}')
+
+    assert "line 1 column" in response.json["message"]
+
+
 def test_size_error_names_the_limit(send_input):
     response = send_input("PATCH /me", data=b" " * (MAX_JSON_BYTES + 1))
 

@@ -1,11 +1,11 @@
 """Turns every failure into an `ErrorResponse`."""
 
 import logging
-from typing import Any
+from typing import Any, NoReturn
 
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
-from flask import request
+from flask import Request, request
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -25,6 +25,12 @@ HTTP_ERROR_CODES = {
     429: "rate_limited",
     500: "internal_error",
 }
+
+
+class ApiRequest(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> NoReturn:
+        """Name the cause, which Flask omits outside debug mode."""
+        raise ApiError("bad_request", f"The body is not valid JSON: {e}")
 
 
 def build_response(
@@ -61,6 +67,7 @@ def register_error_handlers(app: APIFlask) -> None:
     """Call this after the blueprints are registered, since it wraps their views."""
     for endpoint, view in app.view_functions.items():
         app.view_functions[endpoint] = retry_on_deadlock(view)
+    app.request_class = ApiRequest
     app.error_processor(handle_http_error)
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(RecursionError, handle_nesting_error)

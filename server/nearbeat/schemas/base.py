@@ -5,10 +5,11 @@ from itertools import islice
 from typing import Annotated, Any
 
 import regex
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
 
 MAX_BATCH_SIZE = 1000
+MAX_KEY_COUNT = 20
 # Bounds the storage of text whose characters each combine many code points.
 MAX_CODE_POINTS_PER_CHARACTER = 16
 MAX_TIMESTAMP = 4_102_444_800_000  # 2100-01-01
@@ -28,6 +29,14 @@ class RequestModel(BaseModel):
         allow_inf_nan=False,
         str_strip_whitespace=True,
     )
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_key_count(cls, data: Any) -> Any:
+        """Fail early: reporting each unknown key of a 1 MB object takes a second of CPU."""
+        if isinstance(data, dict) and len(data) > MAX_KEY_COUNT:
+            raise ValueError(f"must have at most {MAX_KEY_COUNT} keys")
+        return data
 
 
 class ResponseModel(BaseModel):
