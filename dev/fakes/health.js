@@ -1,3 +1,3 @@
 export function createFakeHealth() {
-	return {};
+	return { async openSettings() {} };
 }
