@@ -1,0 +1,53 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { removeCachedFriend } from './circle';
+import { refetchFriendRequests } from './friendRequests';
+import { useAccount } from '@/hooks/useAccount';
+
+const BLOCKS_KEY = ['blocks'];
+
+/** The query's data is the array of blocked people, latest first. */
+export function useBlockedPeople() {
+	const { api } = useAccount();
+	return useQuery({
+		queryKey: BLOCKS_KEY,
+		queryFn: async () => (await api.listBlocks()).people,
+		// No event announces a change made on another device.
+		staleTime: 0,
+	});
+}
+
+function removeBlockedPerson(queryClient, userId) {
+	refetchFriendRequests(queryClient);
+	return removeCachedFriend(queryClient, userId);
+}
+
+export function useBlockPerson() {
+	const { api, queryClient } = useAccount();
+	return useMutation({
+		mutationFn: (userId) => api.blockPerson(userId),
+		onSuccess: (_, userId) => removeBlockedPerson(queryClient, userId),
+	});
+}
+
+export function useUnblockPerson() {
+	const { api, queryClient } = useAccount();
+	return useMutation({
+		mutationFn: (userId) => api.unblockPerson(userId),
+		async onSuccess(_, userId) {
+			await queryClient.cancelQueries({ queryKey: BLOCKS_KEY });
+			queryClient.setQueryData(BLOCKS_KEY, (people) => people.filter(({ id }) => id !== userId));
+		},
+	});
+}
+
+/** A report that fails, for example over the rate limit, blocks nobody: use `useBlockPerson`. */
+export function useCreateReport() {
+	const { api, queryClient } = useAccount();
+	return useMutation({
+		mutationFn: (report) => api.createReport(report),
+		onSuccess: (_, { shouldBlock, targetId }) =>
+			shouldBlock && removeBlockedPerson(queryClient, targetId),
+		meta: { isErrorInline: true },
+	});
+}
