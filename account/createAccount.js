@@ -77,7 +77,7 @@ export async function createAccount({ userId, api, adapters, storage, connection
 	account.onClose(saveOnChange());
 	events.emit('resume');
 
-	connectSharing(account);
+	account.sharing = connectSharing(account);
 	connectReadings(account);
 	connectMessages(account);
 	connectTrips(account);

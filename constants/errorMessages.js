@@ -18,6 +18,7 @@ export const ERROR_MESSAGES = {
 	request_not_found: 'That request is no longer there.',
 	friend_not_found: 'This person is no longer in your circle.',
 	policy_changed: 'Your sharing changed on another device. Check it and try again.',
+	connection_required: 'You’re offline. Turning sharing on needs a connection.',
 	ends_at_in_past: 'That time has already passed.',
 	not_shared: 'This isn’t shared with you.',
 	history_locked: 'Longer history comes with Plus.',
