@@ -27,6 +27,13 @@ module.exports = {
 				dark: { backgroundColor: palette.dark.background },
 			},
 		],
+		[
+			'react-native-maps',
+			{
+				iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+				androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+			},
+		],
 		// Health Connect needs API level 26.
 		['expo-build-properties', { android: { minSdkVersion: 26 } }],
 		[

@@ -40,6 +40,7 @@ export async function renderApp(options = {}, storage = createMemoryStorage()) {
 		'GET /me': buildProfile(profile),
 		'GET /circle': { friends },
 		'GET /friend-requests': { incoming: [], outgoing: [] },
+		'GET /me/trip': {},
 		'GET /chats': { chats: [] },
 		'GET /notifications': { notifications: [] },
 		...routes,

@@ -10,8 +10,8 @@ const BUILD_ENVIRONMENT = {
 	CI: '1',
 	EXPO_NO_DOTENV: '1',
 	EXPO_PUBLIC_SERVER_URL: 'https://nearbeat.example',
-	GOOGLE_MAPS_ANDROID_KEY: 'android-test-key',
-	GOOGLE_MAPS_IOS_KEY: 'ios-test-key',
+	GOOGLE_MAPS_ANDROID_API_KEY: 'android-test-key',
+	GOOGLE_MAPS_IOS_API_KEY: 'ios-test-key',
 	APPLE_TEAM_ID: 'TESTTEAMID',
 };
 
