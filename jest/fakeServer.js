@@ -4,7 +4,7 @@ import EventEmitter from 'eventemitter3';
 let sockets = [];
 
 /** Stands in for `io` of socket.io-client. */
-export function createFakeSocket() {
+export function createFakeSocket(url, { auth }) {
 	const emitter = new EventEmitter();
 	const socket = {
 		connected: false,
@@ -15,7 +15,7 @@ export function createFakeSocket() {
 		connect() {
 			if (socket.connected) return;
 			socket.connected = true;
-			queueMicrotask(() => emitter.emit('connect'));
+			auth(() => queueMicrotask(() => emitter.emit('connect')));
 		},
 		disconnect() {
 			socket.connected = false;
