@@ -1,0 +1,32 @@
+import Route from 'lucide-react-native/icons/route';
+
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useAccount } from '@/hooks/useAccount';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useLocationPermission } from '@/hooks/useLocationPermission';
+import { useRouteRecording, useSetRouteRecording } from '@/queries/locationSettings';
+
+/** The "Record my routes" switch, as a row of a `List`. */
+export function RecordRoutesRow() {
+	const { location } = useAccount();
+	const permission = useLocationPermission();
+	const { isRecording, isStopUnsent } = useRouteRecording();
+	const setRecording = useSetRouteRecording();
+	const isUnsaved = useIsOffline() && isStopUnsent;
+
+	function requestFirstPermission() {
+		if (permission === 'undetermined') location.requestPermission('whileUsing');
+	}
+
+	return (
+		<SwitchRow
+			icon={Route}
+			title="Record my routes"
+			description={isUnsaved ? 'Not saved yet' : 'Saves where you go. Only you can see it.'}
+			isOn={setRecording.isPending ? setRecording.variables : isRecording}
+			onChange={(isOn) =>
+				setRecording.mutate(isOn, isOn ? { onSuccess: requestFirstPermission } : {})
+			}
+		/>
+	);
+}
