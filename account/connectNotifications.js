@@ -1,1 +1,79 @@
-export function connectNotifications() {}
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand';
+
+import { subscribeToRemovedFriends } from '@/queries/removedFriends';
+import { createPushService } from '@/sync/pushService';
+
+const TOKEN_KEY = 'pushToken';
+const CHAT_KINDS = ['message', 'nudge'];
+
+function isAboutChat({ kind, actorId }, friendId) {
+	return CHAT_KINDS.includes(kind) && actorId === friendId;
+}
+
+/** Presents the server's notifications on this phone, and dismisses those that are outdated. */
+export async function connectNotifications(account) {
+	const { api, events, queryClient, storage, onWake, onClose } = account;
+	const { push } = account.adapters;
+	const store = createStore(() => ({ permission: undefined }));
+	const pushService = await createPushService({ api, storage });
+	let openChatFriendId = null;
+
+	const dismissMatching = (predicate) => push.dismissMatching(predicate).catch(console.warn);
+	const dismissChat = (friendId) => dismissMatching((other) => isAboutChat(other, friendId));
+	const dismissPerson = (userId) => dismissMatching(({ actorId }) => actorId === userId);
+
+	async function readPermission() {
+		store.setState({ permission: await push.getPermission() });
+	}
+
+	async function registerInstallation() {
+		if (await storage.getItem(TOKEN_KEY)) return;
+		const token = randomUUID();
+		await pushService.registerDevice(token, push.platform);
+		await storage.setItem(TOKEN_KEY, token);
+	}
+
+	async function presentNotification(notification) {
+		const { kind, actorId } = notification;
+		if (isAboutChat(notification, openChatFriendId)) return;
+		if ((await push.getPermission()) !== 'granted') return;
+		if (CHAT_KINDS.includes(kind)) {
+			await dismissMatching((other) => other.kind === kind && other.actorId === actorId);
+		}
+		await push.present(notification);
+	}
+
+	onClose(pushService.onReceive(presentNotification));
+	events.on('notification:new', (notification) =>
+		pushService.receiveNotifications([notification]).catch(console.warn),
+	);
+	events.on('message:read', ({ friendId, unreadCount }) => {
+		if (unreadCount === 0) dismissChat(friendId);
+	});
+	// The event also covers a blocked requester, who was never in the circle.
+	events.on('friend:removed', ({ friendId }) => dismissPerson(friendId));
+	subscribeToRemovedFriends(queryClient, dismissPerson);
+
+	onWake(readPermission);
+	onWake(registerInstallation);
+	onWake(pushService.fetchPending);
+	onClose(() => dismissMatching(() => true));
+
+	return {
+		/** Holds `permission`: "granted", "denied" or "undetermined", once the first wake-up reads it. */
+		store,
+		async requestPermission() {
+			await push.requestPermission();
+			await readPermission();
+		},
+		/** Suppresses the notifications of one chat until the returned function is called. */
+		suppressChat(friendId) {
+			openChatFriendId = friendId;
+			dismissChat(friendId);
+			return () => {
+				if (openChatFriendId === friendId) openChatFriendId = null;
+			};
+		},
+	};
+}

@@ -1,0 +1,3 @@
+export function NudgeBanner() {
+	return null;
+}
