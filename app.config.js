@@ -34,6 +34,20 @@ module.exports = {
 				androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
 			},
 		],
+		[
+			'expo-location',
+			{
+				locationWhenInUsePermission:
+					'Nearbeat uses your location to show how far away your friends are, and shares it only with the friends you choose.',
+				locationAlwaysAndWhenInUsePermission:
+					'Nearbeat keeps your location and trips up to date for the friends you choose, also while the app is closed.',
+				locationAlwaysPermission: false,
+				motionUsagePermission: false,
+				isIosBackgroundLocationEnabled: true,
+				isAndroidBackgroundLocationEnabled: true,
+				isAndroidForegroundServiceEnabled: true,
+			},
+		],
 		// Health Connect needs API level 26.
 		['expo-build-properties', { android: { minSdkVersion: 26 } }],
 		[

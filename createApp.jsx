@@ -47,6 +47,10 @@ export function createApp(adapters) {
 	}
 
 	adapters.background.setWakeHandler(wakeAccount);
+	adapters.location.setUpdateHandler(async (points) => {
+		const account = await accounts.loadAccount();
+		await account?.location.handleBackgroundUpdate(points);
+	});
 	// The system can launch the app without a screen, to deliver locations or health samples.
 	accounts.loadAccount().catch(console.warn);
 

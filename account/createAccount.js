@@ -80,7 +80,7 @@ export async function createAccount({ userId, api, adapters, storage, connection
 	account.sharing = connectSharing(account);
 	connectReadings(account);
 	connectMessages(account);
-	connectTrips(account);
+	account.trips = await connectTrips(account);
 	account.health = await connectHealth(account);
 	account.watch = await connectWatch(account);
 	account.location = await connectLocation(account);

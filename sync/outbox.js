@@ -13,6 +13,7 @@ const PRIORITIES = {
 	pause: 0,
 	trip: 1,
 	locations: 1,
+	locationSettings: 1,
 	message: 2,
 	readReceipt: 2,
 	readings: 3,
