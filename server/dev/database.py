@@ -40,4 +40,4 @@ def drop_database(url: URL) -> None:
 
 def migrate_database(app: Flask) -> None:
     with app.app_context():
-        upgrade(revision="heads")
+        upgrade()
