@@ -79,7 +79,7 @@ export async function createAccount({ userId, api, adapters, storage, connection
 
 	account.sharing = connectSharing(account);
 	connectReadings(account);
-	connectMessages(account);
+	account.messages = await connectMessages(account);
 	account.trips = await connectTrips(account);
 	account.health = await connectHealth(account);
 	account.watch = await connectWatch(account);

@@ -23,6 +23,7 @@ export const ERROR_MESSAGES = {
 	not_shared: 'This isn’t shared with you.',
 	history_locked: 'Longer history comes with Plus.',
 	nudge_rate_limited: 'Try again later',
+	message_undeliverable: 'Your message wasn’t sent. This person is no longer in your circle.',
 	person_not_found: 'We couldn’t find that person.',
 	destination_too_close: 'You’re already there. Choose somewhere further away.',
 	follower_not_allowed: 'Someone you picked can no longer follow your trips.',

@@ -17,6 +17,7 @@ export function createFakeSocket(url, { auth }) {
 			socket.connected = true;
 			auth(() => queueMicrotask(() => emitter.emit('connect')));
 		},
+		dropFromServer: () => auth(() => emitter.emit('disconnect', 'io server disconnect')),
 		disconnect() {
 			socket.connected = false;
 		},
@@ -68,7 +69,7 @@ export function createFakeServer(routes) {
 			routes['POST /sessions/refresh'] = () => {
 				throw createErrorResponse(401, 'unauthorized');
 			};
-			ownSockets.forEach(({ emitter }) => emitter.emit('disconnect', 'io server disconnect'));
+			ownSockets.forEach((socket) => socket.dropFromServer());
 		},
 		emitEvent(name, payload) {
 			ownSockets

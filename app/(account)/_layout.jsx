@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { NudgeBanner } from '@/components/chat/NudgeBanner';
 import { NotificationRouter } from '@/components/notifications/NotificationRouter';
 import { AccountGate } from '@/components/shell/AccountGate';
 import { AccountContext } from '@/hooks/useAccount';
@@ -31,6 +32,7 @@ export default function AccountLayout() {
 				<AccountGate>
 					<Stack screenOptions={getScreenOptions} />
 					<NotificationRouter />
+					<NudgeBanner />
 				</AccountGate>
 			</QueryClientProvider>
 		</AccountContext>

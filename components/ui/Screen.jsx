@@ -21,6 +21,7 @@ export function Screen({
 	isScrollable = true,
 	onRefresh,
 	contentClassName,
+	scrollRef,
 	children,
 }) {
 	const insets = useSafeAreaInsets();
@@ -37,6 +38,7 @@ export function Screen({
 				{account && <OfflineBanner message={offlineMessage} />}
 				{isScrollable ? (
 					<ScrollView
+						ref={scrollRef}
 						keyboardShouldPersistTaps="handled"
 						contentContainerClassName={cn('grow gap-2.5 px-4 pb-4', contentClassName)}
 						refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

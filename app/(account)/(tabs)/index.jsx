@@ -4,6 +4,7 @@ import { AddFriendButton } from '@/components/circle/AddFriendButton';
 import { EmptyCircle } from '@/components/circle/EmptyCircle';
 import { FriendCard } from '@/components/circle/FriendCard';
 import { OwnStatusCard } from '@/components/circle/OwnStatusCard';
+import { LocationPermissionBanner } from '@/components/location/LocationPermissionBanner';
 import { PauseBanner } from '@/components/sharing/PauseBanner';
 import { TabHeader } from '@/components/ui/Header';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -27,6 +28,7 @@ export default function CircleScreen() {
 				<>
 					<TabHeader title="Circle" trailing={<AddFriendButton />} />
 					<PauseBanner />
+					<LocationPermissionBanner className="mx-4 mb-2.5" />
 				</>
 			}
 		>
