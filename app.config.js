@@ -1,5 +1,16 @@
 const palette = require('./constants/palette.json');
 
+const HEALTH_CONNECT_PERMISSIONS = [
+	'READ_HEART_RATE',
+	'READ_RESTING_HEART_RATE',
+	'READ_STEPS',
+	'READ_SLEEP',
+	'READ_OXYGEN_SATURATION',
+	'READ_BLOOD_PRESSURE',
+	'READ_HEALTH_DATA_HISTORY',
+	'READ_HEALTH_DATA_IN_BACKGROUND',
+];
+
 module.exports = {
 	name: 'Nearbeat',
 	slug: 'nearbeat',
@@ -13,6 +24,7 @@ module.exports = {
 		package: 'app.nearbeat',
 		// The cache holds health and location data.
 		allowBackup: false,
+		permissions: HEALTH_CONNECT_PERMISSIONS.map((name) => `android.permission.health.${name}`),
 	},
 	plugins: [
 		['expo-router', { sitemap: false }],
@@ -48,6 +60,18 @@ module.exports = {
 				isAndroidForegroundServiceEnabled: true,
 			},
 		],
+		[
+			'@kingstinct/react-native-healthkit',
+			{
+				NSHealthShareUsageDescription:
+					'Nearbeat reads the health data you choose, to show it to you and to the friends you pick.',
+				// App Store validation requires this text, since the library links the write APIs.
+				NSHealthUpdateUsageDescription: 'Nearbeat never changes your health data.',
+			},
+		],
+		'react-native-health-connect',
+		'./plugins/withHealthConnectRationale',
+		'@bacons/apple-targets',
 		// Health Connect needs API level 26.
 		['expo-build-properties', { android: { minSdkVersion: 26 } }],
 		[

@@ -45,7 +45,14 @@ module.exports = defineConfig([
 	},
 	expoConfig,
 	{
-		settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
+		settings: {
+			'import/resolver': {
+				typescript: {
+					project: './jsconfig.json',
+					extensions: ['.js', '.jsx', '.json', '.ios.js', '.android.js'],
+				},
+			},
+		},
 		rules: {
 			'import/no-cycle': ['error', { ignoreExternal: true }],
 			'import/no-restricted-paths': ['error', { zones: [...layerZones, ...injectionZones] }],

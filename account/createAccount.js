@@ -26,9 +26,11 @@ async function runHandlers(handlers) {
 /**
  * Creates everything that belongs to one user, without React, so background tasks can use it.
  *
- * `events` carries the server's socket events by their names, and three of the app's own: `resume`
- * (synchronous, before each wake-up), `connect` (the socket has connected, events may have been
- * missed) and `idle` (a wake-up has finished; it waits for the promises of the listeners).
+ * `events` carries the server's socket events by their names, and four of the app's own:
+ * - `open`: every feature is connected.
+ * - `resume`: a wake-up is about to start. Listeners run synchronously.
+ * - `connect`: the socket has connected, and events may have been missed.
+ * - `idle`: a wake-up has finished. It waits for the promises of the listeners.
  */
 export async function createAccount({ userId, api, adapters, storage, connection }) {
 	const queryClient = createQueryClient();
@@ -87,5 +89,6 @@ export async function createAccount({ userId, api, adapters, storage, connection
 	account.notifications = await connectNotifications(account);
 	account.billing = await connectBilling(account);
 	account.widgets = await connectWidgets(account);
+	events.emit('open');
 	return account;
 }

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
 import { applyExpiry, intersectAccess, removeUnsharedData, sortFriends } from '@/lib/circle';
+import { updateQueryData } from './cacheUpdates';
 
 export const CIRCLE_KEY = ['circle'];
 
@@ -41,12 +42,8 @@ export function refetchCircle(queryClient) {
 	return queryClient.invalidateQueries({ queryKey: CIRCLE_KEY, refetchType: 'all' });
 }
 
-function setFriends(queryClient, updateFriends) {
-	queryClient.setQueryData(CIRCLE_KEY, (friends) => friends && sortFriends(updateFriends(friends)));
-}
-
-function setFriend(queryClient, friendId, getChanges) {
-	setFriends(queryClient, (friends) =>
+function mergeIntoFriend(friends, friendId, getChanges) {
+	return sortFriends(
 		friends.map((friend) =>
 			friend.id === friendId ? removeUnsharedData({ ...friend, ...getChanges(friend) }) : friend,
 		),
@@ -58,17 +55,21 @@ function setFriend(queryClient, friendId, getChanges) {
  * flight, which may be older than the change, so `getChanges` keeps the newer of the two.
  */
 export function updateCachedFriend(queryClient, friendId, getChanges) {
-	const applyChanges = () => setFriend(queryClient, friendId, getChanges);
-	applyChanges();
-	const query = queryClient.getQueryCache().find({ queryKey: CIRCLE_KEY });
-	if (query?.state.fetchStatus === 'fetching') query.fetch().then(applyChanges, () => {});
+	updateQueryData(queryClient, CIRCLE_KEY, (friends) =>
+		mergeIntoFriend(friends, friendId, getChanges),
+	);
 }
 
-/** Takes data away at once, and discards any response that was requested before. */
-export async function revokeCachedData(queryClient, friendId, getChanges) {
+/** Applies `updateFriends`, discards any response that was requested before, and refetches. */
+async function revokeFromCircle(queryClient, updateFriends) {
 	await queryClient.cancelQueries({ queryKey: CIRCLE_KEY });
-	setFriend(queryClient, friendId, getChanges);
+	queryClient.setQueryData(CIRCLE_KEY, (friends) => friends && updateFriends(friends));
 	refetchCircle(queryClient);
+}
+
+/** Like `updateCachedFriend`, for a change that takes data away. */
+export function revokeCachedData(queryClient, friendId, getChanges) {
+	return revokeFromCircle(queryClient, (friends) => mergeIntoFriend(friends, friendId, getChanges));
 }
 
 export function applyAccessChange(queryClient, { friendId, access }) {
@@ -77,12 +78,12 @@ export function applyAccessChange(queryClient, { friendId, access }) {
 	}));
 }
 
-export async function removeCachedFriend(queryClient, friendId) {
-	await queryClient.cancelQueries({ queryKey: CIRCLE_KEY });
-	setFriends(queryClient, (friends) => friends.filter(({ id }) => id !== friendId));
-	refetchCircle(queryClient);
+export function removeCachedFriend(queryClient, friendId) {
+	return revokeFromCircle(queryClient, (friends) => friends.filter(({ id }) => id !== friendId));
 }
 
 export function expireCachedData(queryClient, now) {
-	setFriends(queryClient, (friends) => friends.map((friend) => applyExpiry(friend, now)));
+	updateQueryData(queryClient, CIRCLE_KEY, (friends) =>
+		friends.map((friend) => applyExpiry(friend, now)),
+	);
 }
