@@ -1,3 +1,6 @@
+import { Disc, Line, Marker } from './streetMap/overlays';
+import { StreetMap } from './streetMap/StreetMap';
+
 export function createFakeMap() {
-	return {};
+	return { MapView: StreetMap, Marker, Line, Disc };
 }
