@@ -102,7 +102,9 @@ function MapView({
 				showsIndoors={false}
 				onMapReady={() => setIsReady(true)}
 				onPress={handlePress}
-				onRegionChangeComplete={(region, { isGesture }) => reportCamera(isGesture).catch(console.warn)}
+				onRegionChangeComplete={(region, { isGesture }) =>
+					reportCamera(isGesture).catch(console.warn)
+				}
 			>
 				{children}
 			</GoogleMap>

@@ -3,7 +3,7 @@
  * 256 × 2^zoom points wide, as in Google Maps.
  */
 
-import { getBounds } from './geo';
+import { getBounds, normalizeLongitude } from './geo';
 
 export const MIN_ZOOM = 2;
 export const STREET_ZOOM = 15;
@@ -15,7 +15,6 @@ const EQUATOR_LENGTH_M = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const getWorldSize = (zoom) => 256 * 2 ** zoom;
-const wrapLongitude = (lng) => lng - 360 * Math.round(lng / 360);
 
 /** Returns the distance of `lat` south of the equator, as a fraction of the world's size. */
 function projectLatitude(lat) {
@@ -31,7 +30,7 @@ function unprojectLatitude(y) {
 export function projectPosition(position, { center, zoom }) {
 	const worldSize = getWorldSize(zoom);
 	return {
-		x: (wrapLongitude(position.lng - center.lng) / 360) * worldSize,
+		x: (normalizeLongitude(position.lng - center.lng) / 360) * worldSize,
 		y: (projectLatitude(position.lat) - projectLatitude(center.lat)) * worldSize,
 	};
 }
@@ -41,7 +40,7 @@ export function unprojectOffset({ x, y }, { center, zoom }) {
 	const worldSize = getWorldSize(zoom);
 	return {
 		lat: unprojectLatitude(projectLatitude(center.lat) + y / worldSize),
-		lng: wrapLongitude(center.lng + (x / worldSize) * 360),
+		lng: normalizeLongitude(center.lng + (x / worldSize) * 360),
 	};
 }
 
@@ -70,7 +69,8 @@ export function fitCamera(positions, size, margin) {
 /** Returns the camera that is centred on `center` and also shows `positions`. */
 export function centerCamera(center, positions, size, margin) {
 	const offsets = positions.map((position) => projectPosition(position, { center, zoom: 0 }));
-	const getSpan = (axis) => (2 * Math.max(0, ...offsets.map((offset) => Math.abs(offset[axis])))) / 256;
+	const getSpan = (axis) =>
+		(2 * Math.max(0, ...offsets.map((offset) => Math.abs(offset[axis])))) / 256;
 	const zoom = getFittingZoom(getSpan('x'), getSpan('y'), size, margin);
 	return { center: { lat: center.lat, lng: center.lng }, zoom: Math.min(STREET_ZOOM, zoom) };
 }

@@ -47,7 +47,13 @@ export function StreetGrid({ colors }) {
 			{tileOffsets.map((offset, index) => (
 				<G key={index} transform={`${transform} translate(${offset})`}>
 					<Path d={STREETS} stroke={colors.street} strokeWidth={2} />
-					<Path d={RIVER} stroke={colors.water} strokeWidth={34} strokeLinecap="square" fill="none" />
+					<Path
+						d={RIVER}
+						stroke={colors.water}
+						strokeWidth={34}
+						strokeLinecap="square"
+						fill="none"
+					/>
 					<Path d={AVENUES} stroke={colors.street} strokeWidth={6} />
 					<Path d={PARKS} fill={colors.park} />
 				</G>

@@ -69,7 +69,10 @@ export function StreetMap({
 	}
 
 	function zoomByWheel({ deltaY }) {
-		const zoomedCamera = { ...camera, zoom: clampZoom(camera.zoom - deltaY / WHEEL_DELTA_PER_ZOOM) };
+		const zoomedCamera = {
+			...camera,
+			zoom: clampZoom(camera.zoom - deltaY / WHEEL_DELTA_PER_ZOOM),
+		};
 		moveCamera(zoomedCamera);
 		onGesture?.(zoomedCamera);
 	}
