@@ -17,11 +17,17 @@ module.exports = {
 	scheme: 'nearbeat',
 	version: '1.0.0',
 	platforms: ['ios', 'android'],
+	icon: './assets/icon.png',
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
 	ios: { bundleIdentifier: 'app.nearbeat' },
 	android: {
 		package: 'app.nearbeat',
+		adaptiveIcon: {
+			foregroundImage: './assets/adaptive-icon-foreground.png',
+			backgroundImage: './assets/adaptive-icon-background.png',
+			monochromeImage: './assets/adaptive-icon-monochrome.png',
+		},
 		// The cache holds health and location data.
 		allowBackup: false,
 		permissions: HEALTH_CONNECT_PERMISSIONS.map((name) => `android.permission.health.${name}`),
@@ -35,8 +41,10 @@ module.exports = {
 		[
 			'expo-splash-screen',
 			{
+				image: './assets/splash-icon.png',
+				imageWidth: 120,
 				backgroundColor: palette.light.background,
-				dark: { backgroundColor: palette.dark.background },
+				dark: { image: './assets/splash-icon.png', backgroundColor: palette.dark.background },
 			},
 		],
 		[
@@ -72,6 +80,7 @@ module.exports = {
 		'react-native-health-connect',
 		'./plugins/withHealthConnectRationale',
 		'@bacons/apple-targets',
+		['expo-notifications', { icon: './assets/notification-icon.png', color: palette.light.heart }],
 		// Health Connect needs API level 26.
 		['expo-build-properties', { android: { minSdkVersion: 26 } }],
 		[

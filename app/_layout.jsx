@@ -17,6 +17,8 @@ import { AppTheme } from '@/components/shell/AppTheme';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { useApp } from '@/hooks/useApp';
 
+export { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 SplashScreen.preventAutoHideAsync();
@@ -42,6 +44,8 @@ export default function RootLayout() {
 						<Stack.Protected guard={!account}>
 							<Stack.Screen name="(auth)" />
 						</Stack.Protected>
+						{/* The paywall sheet links here, and iOS would push a card behind an open sheet. */}
+						<Stack.Screen name="legal/[name]" options={{ presentation: 'modal' }} />
 					</Stack>
 					<PortalHost />
 					<ToastHost />

@@ -1,5 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { colorScheme } from 'nativewind';
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -32,6 +34,10 @@ export function AppTheme({ children }) {
 	const preference = useStore(useApp().preferences, (state) => state.theme);
 	const systemScheme = useColorScheme();
 	const theme = THEMES[preference] ?? THEMES[systemScheme] ?? THEMES.light;
+
+	// System views, such as the share sheet and the photo picker, follow the preference too.
+	useEffect(() => colorScheme.set(preference), [preference]);
+
 	return (
 		<ThemeProvider value={NAVIGATION_THEMES[theme.scheme]}>
 			<StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
