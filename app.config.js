@@ -1,4 +1,9 @@
 const palette = require('./constants/palette.json');
+const { fontFamily } = require('./constants/typography.json');
+const { androidWidgets, appGroup } = require('./constants/widgets.json');
+
+// Android's shortest period. It backs up the alarm that redraws the widgets when an item expires.
+const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
 const HEALTH_CONNECT_PERMISSIONS = [
 	'READ_HEART_RATE',
@@ -20,7 +25,12 @@ module.exports = {
 	icon: './assets/icon.png',
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
-	ios: { bundleIdentifier: 'app.nearbeat' },
+	ios: {
+		bundleIdentifier: 'app.nearbeat',
+		appleTeamId: process.env.APPLE_TEAM_ID,
+		entitlements: { 'com.apple.security.application-groups': [appGroup] },
+		infoPlist: { NSSupportsLiveActivities: true },
+	},
 	android: {
 		package: 'app.nearbeat',
 		adaptiveIcon: {
@@ -81,6 +91,19 @@ module.exports = {
 		'./plugins/withHealthConnectRationale',
 		'@bacons/apple-targets',
 		['expo-notifications', { icon: './assets/notification-icon.png', color: palette.light.heart }],
+		[
+			'react-native-android-widget',
+			{
+				fonts: Object.values(fontFamily).map(
+					(family) =>
+						`./node_modules/@expo-google-fonts/inter/${family.replace('Inter_', '')}/${family}.ttf`,
+				),
+				widgets: androidWidgets.map((widget) => ({
+					...widget,
+					updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
+				})),
+			},
+		],
 		// Health Connect needs API level 26.
 		['expo-build-properties', { android: { minSdkVersion: 26 } }],
 		[
