@@ -5,5 +5,7 @@ export function createSharingApi(sendRequest) {
 		/** @type {(friendId: string, data: Schemas['SharePolicyUpdate']) => Promise<Schemas['SharePolicyResponse']>} */
 		updateSharePolicy: (friendId, data) =>
 			sendRequest({ method: 'PATCH', url: `/friends/${friendId}/sharing`, data }),
+		/** @type {(data: Schemas['SharingPauseUpdate']) => Promise<Schemas['Profile']>} */
+		updateSharingPause: (data) => sendRequest({ method: 'PUT', url: '/me/sharing-pause', data }),
 	};
 }

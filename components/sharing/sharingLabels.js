@@ -29,3 +29,5 @@ export const SHARING_LABELS = {
 		iconColor: 'success',
 	},
 };
+
+export const OFFLINE_SHARING_MESSAGE = 'You can turn sharing off, but not on.';

@@ -1,0 +1,18 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
+
+/** Marks a change that has not reached the server. */
+export function UnsavedNote({ className }) {
+	return (
+		<View role="status" className={cn('flex-row items-center gap-1.5', className)}>
+			<Icon icon={CloudOff} color="warning" size={14} />
+			<Text variant="caption" className="shrink font-medium text-warning">
+				Not saved yet
+			</Text>
+		</View>
+	);
+}
