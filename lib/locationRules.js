@@ -1,12 +1,12 @@
 /** @typedef {{ lat: number, lng: number, accuracyM: number, recordedAt: number }} Point */
 
 import { getDistanceM } from './geo';
+import { ARRIVAL_RADIUS_M, getDestination } from './trips';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 
 const MAX_ACCURACY_M = 500;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MIN_MOVE_M = 100;
-const ARRIVAL_RADIUS_M = 100;
 const ARRIVAL_INTERVAL_MS = 10 * SECOND_MS;
 const TRIP_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_TRIP_DURATION_MS = 12 * HOUR_MS;
@@ -24,11 +24,11 @@ export function isPointUsable({ lat, lng, accuracyM, recordedAt }, now) {
 }
 
 export function getArrivalRegion(trip) {
-	return { lat: trip.destLat, lng: trip.destLng, radiusM: ARRIVAL_RADIUS_M };
+	return { ...getDestination(trip), radiusM: ARRIVAL_RADIUS_M };
 }
 
 export function isAtDestination(point, trip) {
-	return getDistanceM(point, getArrivalRegion(trip)) <= ARRIVAL_RADIUS_M;
+	return getDistanceM(point, getDestination(trip)) <= ARRIVAL_RADIUS_M;
 }
 
 /** Tells whether `point` is worth uploading after `lastUpload`. `trip` is the active one or null. */

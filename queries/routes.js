@@ -1,4 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
 
@@ -11,7 +13,13 @@ function joinPages({ pages }) {
 
 /** The query's data is `{ routes, historyDays }`, with the newest route first. */
 export function useRoutes() {
-	const { api } = useAccount();
+	const { api, queryClient } = useAccount();
+	// A tab stays mounted, and uploads only mark the list as stale.
+	useFocusEffect(
+		useCallback(() => {
+			queryClient.refetchQueries({ queryKey: ROUTE_LIST_KEY, stale: true }, { cancelRefetch: false });
+		}, [queryClient]),
+	);
 	return useInfiniteQuery({
 		queryKey: ROUTE_LIST_KEY,
 		queryFn: ({ pageParam }) => api.listRoutes({ before: pageParam }),

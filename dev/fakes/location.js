@@ -1,4 +1,6 @@
-import { MINUTE_MS } from '@/constants/time';
+import { createStore } from 'zustand';
+
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { getDistanceM } from '@/lib/geo';
 import { createPersistedStore } from '@/stores/persistedStore';
 
@@ -17,10 +19,12 @@ const REDUCED_ACCURACY_M = 3000;
 
 export function createFakeLocation({ storage }) {
 	const store = createPersistedStore(storage, 'dev:location', INITIAL_STATE);
+	const playbackStore = createStore(() => ({ isPlaying: false }));
 	const changeListeners = new Set();
 	const watchers = new Set();
 	let updateHandler;
 	let tripTimer;
+	let playbackTimer;
 	let isForeground = true;
 	let lastRecordedAt = 0;
 	let settingsOpenCount = 0;
@@ -43,6 +47,20 @@ export function createFakeLocation({ storage }) {
 	async function saveState(changes) {
 		await store.ready;
 		await store.setState(changes);
+	}
+
+	async function moveTo({ lat, lng, accuracyM = 10 }) {
+		await saveState({ position: { lat, lng, accuracyM } });
+		await reportPosition();
+	}
+
+	/** Moves through `positions`, one a second, in place of the path that is playing. */
+	function playPath([position, ...laterPositions]) {
+		clearTimeout(playbackTimer);
+		playbackStore.setState({ isPlaying: Boolean(position) });
+		if (!position) return;
+		moveTo(position);
+		playbackTimer = setTimeout(() => playPath(laterPositions), SECOND_MS);
 	}
 
 	const notifyListeners = () => Promise.all([...changeListeners].map((listener) => listener()));
@@ -87,10 +105,9 @@ export function createFakeLocation({ storage }) {
 		setGeofence: (geofence) => saveState({ geofence }),
 
 		store,
-		async moveTo({ lat, lng, accuracyM = 10 }) {
-			await saveState({ position: { lat, lng, accuracyM } });
-			await reportPosition();
-		},
+		playbackStore,
+		moveTo,
+		playPath,
 		async setPermission(permission, { isPrecise = true } = {}) {
 			await saveState({ permission, isPrecise });
 			await notifyListeners();

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+
+import { RouteThumbnail } from './RouteThumbnail';
+import { ListRow } from '@/components/ui/List';
+import { useNow } from '@/hooks/useNow';
+import { formatRouteSummary, formatRouteTitle } from '@/lib/routes';
+
+export function RouteRow({ route }) {
+	const now = useNow();
+	return (
+		<ListRow
+			leading={<RouteThumbnail points={route.thumbnail} />}
+			title={formatRouteTitle(route)}
+			description={formatRouteSummary(route, now)}
+			onPress={() => router.push(`/routes/${route.id}`)}
+		/>
+	);
+}
