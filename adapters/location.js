@@ -14,7 +14,9 @@ const UPDATE_TASKS = {
 		name: 'nearbeat-movement',
 		options: {
 			accuracy: Location.Accuracy.Balanced,
-			distanceInterval: 50,
+			// iOS can suspend an app whose updates have a distance filter, so they are deferred instead.
+			distanceInterval: 0,
+			deferredUpdatesDistance: 50,
 			timeInterval: MINUTE_MS,
 			// After a pause, iOS does not resume the updates by itself.
 			pausesUpdatesAutomatically: false,
@@ -127,7 +129,11 @@ export const location = {
 	/** Reports points while the app is in the foreground. Resolves to a function that stops it. */
 	async watchPosition(listener) {
 		const subscription = await Location.watchPositionAsync(
-			{ accuracy: Location.Accuracy.High, distanceInterval: 20, mayShowUserSettingsDialog: false },
+			{
+				accuracy: Location.Accuracy.Balanced,
+				distanceInterval: 20,
+				mayShowUserSettingsDialog: false,
+			},
 			(update) => listener(convertToPoint(update)),
 		);
 		return () => subscription.remove();

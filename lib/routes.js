@@ -22,7 +22,9 @@ function getDayPeriod(instant) {
  * @param {Route} route
  */
 export function formatRouteTitle({ startedAt, trip }) {
-	return trip ? `${TRIP_TITLES[trip.mode]} to ${trip.destName}` : `${getDayPeriod(startedAt)} route`;
+	return trip
+		? `${TRIP_TITLES[trip.mode]} to ${trip.destName}`
+		: `${getDayPeriod(startedAt)} route`;
 }
 
 /** Returns "Today", "Yesterday", a weekday of the last week, or a date. */
@@ -39,7 +41,11 @@ export function formatRouteDuration({ startedAt, endedAt }) {
 
 /** Returns "Today · 2.1 km · 26 min". */
 export function formatRouteSummary(route, now) {
-	const parts = [formatRouteDay(route, now), formatDistance(route.distanceM), formatRouteDuration(route)];
+	const parts = [
+		formatRouteDay(route, now),
+		formatDistance(route.distanceM),
+		formatRouteDuration(route),
+	];
 	return parts.join(' · ');
 }
 

@@ -17,7 +17,10 @@ export function useRoutes() {
 	// A tab stays mounted, and uploads only mark the list as stale.
 	useFocusEffect(
 		useCallback(() => {
-			queryClient.refetchQueries({ queryKey: ROUTE_LIST_KEY, stale: true }, { cancelRefetch: false });
+			queryClient.refetchQueries(
+				{ queryKey: ROUTE_LIST_KEY, stale: true },
+				{ cancelRefetch: false },
+			);
 		}, [queryClient]),
 	);
 	return useInfiniteQuery({

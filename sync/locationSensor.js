@@ -12,6 +12,12 @@ import { createPersistedStore } from '@/stores/persistedStore';
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const MIN_POSITION_CHANGE_M = 10;
 
+function isNewPosition(point, position) {
+	if (!position || !isPointUsable(position, Date.now())) return true;
+	const isNewer = point.recordedAt > position.recordedAt;
+	return isNewer && getDistanceM(position, point) >= MIN_POSITION_CHANGE_M;
+}
+
 /**
  * Holds the permission and the phone's own position in `store`, and runs only the updates of the
  * location `adapter` that are needed. `onForegroundPoint` receives the points of the watch.
@@ -53,12 +59,10 @@ export async function createLocationSensor({ adapter, storage, onForegroundPoint
 		const usablePoints = points
 			.filter((point) => isPointUsable(point, Date.now()))
 			.sort((first, second) => first.recordedAt - second.recordedAt);
-		const { position } = store.getState();
 		const newest = usablePoints.at(-1);
-		const hasMoved = () =>
-			newest.recordedAt > position.recordedAt &&
-			getDistanceM(position, newest) >= MIN_POSITION_CHANGE_M;
-		if (newest && (!position || hasMoved())) store.setState({ position: newest });
+		if (newest && isNewPosition(newest, store.getState().position)) {
+			store.setState({ position: newest });
+		}
 		return usablePoints;
 	}
 

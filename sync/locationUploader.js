@@ -1,4 +1,4 @@
-import { hasDemand, isUploadDue } from '@/lib/locationRules';
+import { hasDemand, isPointUsable, isUploadDue } from '@/lib/locationRules';
 import { createPersistedStore } from '@/stores/persistedStore';
 
 const MAX_BATCH_SIZE = 1000;
@@ -22,6 +22,12 @@ export async function createLocationUploader({ outbox, storage }) {
 		servedKeys: [],
 	});
 	await store.ready;
+
+	/** Ignores a point that lies in the future because the phone's clock has been set back. */
+	function getLastUpload() {
+		const { lastUpload } = store.getState();
+		return lastUpload && isPointUsable(lastUpload, Date.now()) ? lastUpload : null;
+	}
 
 	/** Only the newest point matters for a pin, so it replaces an unsent one. */
 	async function enqueuePin(point) {
@@ -58,7 +64,7 @@ export async function createLocationUploader({ outbox, storage }) {
 			if (!hasDemand(demand)) return [];
 			const duePoints = [];
 			for (const point of points) {
-				const previous = duePoints.at(-1) ?? store.getState().lastUpload;
+				const previous = duePoints.at(-1) ?? getLastUpload();
 				if (isUploadDue(point, previous, demand.trip)) duePoints.push(point);
 			}
 			if (duePoints.length > 0) await enqueuePoints(duePoints, demand);
@@ -78,7 +84,7 @@ export async function createLocationUploader({ outbox, storage }) {
 			const recordedAt = Math.max(
 				point.recordedAt,
 				Date.now(),
-				(store.getState().lastUpload?.recordedAt ?? 0) + 1,
+				(getLastUpload()?.recordedAt ?? 0) + 1,
 				...demand.viewers.map(({ policy }) => policy.updatedAt),
 			);
 			await enqueuePoints([{ ...point, recordedAt }], demand);

@@ -27,7 +27,12 @@ const PAGES = {
 		actionLabel: 'Allow location',
 		rows: [
 			{ icon: Navigation, title: 'Distances', description: 'Worked out on your phone' },
-			{ icon: Route, iconColor: 'success', title: 'Trips', description: 'Let a friend follow you home' },
+			{
+				icon: Route,
+				iconColor: 'success',
+				title: 'Trips',
+				description: 'Let a friend follow you home',
+			},
 			PRIVACY_ROW,
 		],
 	},
@@ -38,8 +43,17 @@ const PAGES = {
 		actionLabel: 'Allow always',
 		skipLabel: 'Only while using',
 		rows: [
-			{ icon: MapPin, title: 'Stay up to date', description: 'For the friends you share location with' },
-			{ icon: Flag, iconColor: 'success', title: 'Arrivals', description: 'Friends hear that you made it' },
+			{
+				icon: MapPin,
+				title: 'Stay up to date',
+				description: 'For the friends you share location with',
+			},
+			{
+				icon: Flag,
+				iconColor: 'success',
+				title: 'Arrivals',
+				description: 'Friends hear that you made it',
+			},
 			PRIVACY_ROW,
 		],
 	},
@@ -57,7 +71,8 @@ export function LocationStep({ step }) {
 		setIsRequesting(true);
 		await location.requestPermission(level).catch(showErrorToast);
 		setIsRequesting(false);
-		const hasSecondPage = level === 'whileUsing' && location.store.getState().permission === 'whileUsing';
+		const hasSecondPage =
+			level === 'whileUsing' && location.store.getState().permission === 'whileUsing';
 		if (!hasSecondPage) step.goToNext();
 	}
 

@@ -21,14 +21,21 @@ export function DeleteRouteButton({ route }) {
 
 	return (
 		<>
-			<IconButton icon={Trash} label="Delete route" color="destructive" onPress={() => setIsConfirming(true)} />
+			<IconButton
+				icon={Trash}
+				label="Delete route"
+				color="destructive"
+				onPress={() => setIsConfirming(true)}
+			/>
 			<ConfirmDialog
 				isOpen={isConfirming}
 				title="Delete this route?"
 				message="It’s removed from your history for good."
 				confirmLabel="Delete"
 				isLoading={deleteRoute.isPending}
-				onConfirm={() => deleteRoute.mutate(undefined, { onSuccess: handleDeleted, onSettled: closeDialog })}
+				onConfirm={() =>
+					deleteRoute.mutate(undefined, { onSuccess: handleDeleted, onSettled: closeDialog })
+				}
 				onClose={closeDialog}
 			/>
 		</>

@@ -34,7 +34,11 @@ function Statistic({ icon, label, value }) {
 			<Text variant="value">
 				{value.split(' ').map((part, index) => (
 					// Numbers and units alternate, as in "1 h 5 min".
-					<Text key={index} variant={index % 2 === 0 ? 'value' : 'caption'} className="tracking-normal">
+					<Text
+						key={index}
+						variant={index % 2 === 0 ? 'value' : 'caption'}
+						className="tracking-normal"
+					>
 						{index === 0 ? part : ` ${part}`}
 					</Text>
 				))}
@@ -47,7 +51,11 @@ export function RouteDetail({ route }) {
 	return (
 		<>
 			<View className="min-h-60 flex-1 overflow-hidden rounded-card bg-card">
-				<RouteMap points={route.points} destination={route.trip && getDestination(route.trip)} />
+				<RouteMap
+					isInteractive
+					points={route.points}
+					destination={route.trip && getDestination(route.trip)}
+				/>
 			</View>
 			<View className="gap-0.5 px-0.5 py-1.5">
 				<Text role="heading" variant="subtitle">

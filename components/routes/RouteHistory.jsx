@@ -23,7 +23,12 @@ function RecentRoutes({ routes }) {
 					<RouteRow key={route.id} route={route} />
 				))}
 				{routes.length > RECENT_ROUTE_COUNT && (
-					<Button variant="link" size="small" label="See all routes" onPress={() => router.push('/routes')} />
+					<Button
+						variant="link"
+						size="small"
+						label="See all routes"
+						onPress={() => router.push('/routes')}
+					/>
 				)}
 			</List>
 			<List>
@@ -45,7 +50,11 @@ export function RouteHistory() {
 				errorTitle="Couldn’t load your routes"
 			>
 				{({ routes, historyDays }) =>
-					routes.length > 0 ? <RecentRoutes routes={routes} /> : <EmptyRoutes historyDays={historyDays} />
+					routes.length > 0 ? (
+						<RecentRoutes routes={routes} />
+					) : (
+						<EmptyRoutes historyDays={historyDays} />
+					)
 				}
 			</QueryContent>
 			{isRecording && <LocationPermissionBanner />}

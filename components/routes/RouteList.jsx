@@ -28,7 +28,12 @@ function ListFooter({ query }) {
 				<Text variant="caption" className="text-center">
 					Couldn’t load older routes.
 				</Text>
-				<Button variant="link" size="small" label="Try again" onPress={() => query.fetchNextPage()} />
+				<Button
+					variant="link"
+					size="small"
+					label="Try again"
+					onPress={() => query.fetchNextPage()}
+				/>
 			</>
 		);
 	}

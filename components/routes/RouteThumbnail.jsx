@@ -27,7 +27,14 @@ export function RouteThumbnail({ points }) {
 							strokeLinecap="round"
 							strokeLinejoin="round"
 						/>
-						<Circle cx={end.x} cy={end.y} r={3} fill={colors.white} stroke={colors.tint} strokeWidth={2} />
+						<Circle
+							cx={end.x}
+							cy={end.y}
+							r={3}
+							fill={colors.white}
+							stroke={colors.tint}
+							strokeWidth={2}
+						/>
 					</>
 				)}
 			</Svg>

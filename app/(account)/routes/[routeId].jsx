@@ -19,7 +19,11 @@ export default function RouteScreen() {
 	const isShown = Boolean(query.data) && !isMissing;
 
 	return (
-		<Screen header={<Header title="Route" trailing={isShown && <DeleteRouteButton route={query.data} />} />}>
+		<Screen
+			header={
+				<Header title="Route" trailing={isShown && <DeleteRouteButton route={query.data} />} />
+			}
+		>
 			{isMissing ? (
 				<EmptyState
 					icon={RouteOff}
@@ -29,7 +33,11 @@ export default function RouteScreen() {
 					action={{ label: 'Go back', variant: 'secondary', onPress: goBack }}
 				/>
 			) : (
-				<QueryContent query={query} skeleton={<RouteDetailSkeleton />} errorTitle="Couldn’t load this route">
+				<QueryContent
+					query={query}
+					skeleton={<RouteDetailSkeleton />}
+					errorTitle="Couldn’t load this route"
+				>
 					{(route) => <RouteDetail route={route} />}
 				</QueryContent>
 			)}

@@ -10,7 +10,11 @@ export default function RoutesScreen() {
 	const query = useRoutes();
 	const hasRoutes = query.data?.routes.length > 0;
 	return (
-		<Screen header={<Header title="Route history" />} isScrollable={!hasRoutes} onRefresh={query.refetch}>
+		<Screen
+			header={<Header title="Route history" />}
+			isScrollable={!hasRoutes}
+			onRefresh={query.refetch}
+		>
 			<QueryContent
 				query={query}
 				skeleton={<RoutesSkeleton count={6} />}
