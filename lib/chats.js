@@ -52,5 +52,5 @@ export function applyReadReceipt(page, { readerId, sequence, readAt }) {
 /** Returns the line that stands for `message` in the list of chats. */
 export function formatMessagePreview({ kind, body }, isOwn) {
 	if (kind === 'nudge') return isOwn ? 'You sent a nudge' : 'Nudged you';
-	return `${isOwn ? 'You: ' : ''}${body.replace(/\s+/g, ' ')}`;
+	return isOwn ? `You: ${body}` : body;
 }

@@ -27,24 +27,37 @@ export function useUnsentMessages(friendId) {
 	return useOutboxItems(matchChatItems('message', friendId));
 }
 
+function enqueueMessage(outbox, friendId, { kind, body }) {
+	const message = { id: randomUUID(), kind, body, createdAt: Date.now() };
+	return outbox.enqueue('message', { friendId, message });
+}
+
+function discardMessage(outbox, messageId) {
+	return outbox.discard(
+		({ kind, payload }) => kind === 'message' && payload.message.id === messageId,
+	);
+}
+
 /** Queues `{ kind, body }`, so it also works offline. */
 export function useSendMessage(friendId) {
 	const { outbox } = useAccount();
+	return useMutation({ mutationFn: (content) => enqueueMessage(outbox, friendId, content) });
+}
+
+/** Replaces a refused message with a new one at the end of the queue. */
+export function useResendMessage(friendId) {
+	const { outbox } = useAccount();
 	return useMutation({
-		mutationFn: ({ kind, body }) =>
-			outbox.enqueue('message', {
-				friendId,
-				message: { id: randomUUID(), kind, body, createdAt: Date.now() },
-			}),
+		async mutationFn(message) {
+			await enqueueMessage(outbox, friendId, message);
+			await discardMessage(outbox, message.id);
+		},
 	});
 }
 
 export function useDiscardMessage() {
 	const { outbox } = useAccount();
-	return useMutation({
-		mutationFn: (messageId) =>
-			outbox.discard(({ kind, payload }) => kind === 'message' && payload.message.id === messageId),
-	});
+	return useMutation({ mutationFn: (messageId) => discardMessage(outbox, messageId) });
 }
 
 /** A nudge is about this moment, so it needs a connection and is never queued. */

@@ -60,6 +60,7 @@ export function createFakePush({ storage }) {
 		/** Takes "granted", "denied" or "undetermined". */
 		setPermission,
 		listPresented: () => store.getState().presented,
+		dismissAll: () => dismissMatching(() => true),
 		/** Before the app subscribes, the tap is kept, like one that launches it. */
 		async tapNotification(id) {
 			const { presented } = await readState();
