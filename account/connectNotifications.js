@@ -17,6 +17,7 @@ export async function connectNotifications(account) {
 	const { push } = account.adapters;
 	const store = createStore(() => ({ permission: undefined }));
 	const pushService = await createPushService({ api, storage });
+	const installationToken = randomUUID();
 	let openChatFriendId = null;
 
 	const dismissMatching = (predicate) => push.dismissMatching(predicate).catch(console.warn);
@@ -29,9 +30,8 @@ export async function connectNotifications(account) {
 
 	async function registerInstallation() {
 		if (await storage.getItem(TOKEN_KEY)) return;
-		const token = randomUUID();
-		await pushService.registerDevice(token, push.platform);
-		await storage.setItem(TOKEN_KEY, token);
+		await pushService.registerDevice(installationToken, push.platform);
+		await storage.setItem(TOKEN_KEY, installationToken);
 	}
 
 	async function presentNotification(notification) {

@@ -1,0 +1,125 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildFriend } from '@/jest/builders';
+import { buildNotification, createFakeChat } from '@/jest/chatBuilders';
+import { renderApp } from '@/jest/renderApp';
+
+const ACKNOWLEDGE_ROUTE = 'POST /notifications/acknowledgements';
+
+let friend;
+let notification;
+
+beforeEach(() => {
+	friend = buildFriend();
+	notification = buildNotification(friend);
+});
+
+function renderPhone(options) {
+	const routes = {
+		...createFakeChat(friend).routes,
+		[ACKNOWLEDGE_ROUTE]: {},
+		'PUT /me/device': {},
+	};
+	return renderApp({ friends: [friend], routes, ...options });
+}
+
+const triggerWake = (fakes) => act(() => fakes.background.triggerWake());
+
+async function renderWithNotification() {
+	const app = await renderPhone();
+	await triggerWake(app.fakes);
+	await app.server.emitEvent('notification:new', notification);
+	await waitFor(() => expect(app.fakes.push.listPresented()).toEqual([notification]));
+	return app;
+}
+
+test('the installation is registered with its platform', async () => {
+	const { fakes, server } = await renderPhone();
+
+	await triggerWake(fakes);
+
+	expect(server.listRequests('PUT /me/device')[0].body).toEqual({
+		pushToken: expect.any(String),
+		platform: fakes.push.platform,
+	});
+});
+
+test('a pending notification is presented at a wake-up', async () => {
+	const { fakes, server } = await renderPhone();
+	server.routes['GET /notifications'] = { notifications: [notification] };
+
+	await triggerWake(fakes);
+
+	expect(fakes.push.listPresented()).toEqual([notification]);
+});
+
+test('a newer message replaces the notification of the same chat', async () => {
+	const { fakes, server } = await renderWithNotification();
+	const newerNotification = buildNotification(friend);
+
+	await server.emitEvent('notification:new', newerNotification);
+
+	await waitFor(() => expect(fakes.push.listPresented()).toEqual([newerNotification]));
+});
+
+test('a notification of the open chat is acknowledged but not presented', async () => {
+	const { fakes, server } = await renderPhone({ path: `/chats/${friend.id}` });
+	await screen.findByLabelText('Message');
+
+	await server.emitEvent('notification:new', notification);
+
+	await waitFor(() => expect(server.listRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(1));
+	expect(fakes.push.listPresented()).toEqual([]);
+});
+
+test('a trip of the friend in the open chat is presented', async () => {
+	const { fakes, server } = await renderPhone({ path: `/chats/${friend.id}` });
+	await screen.findByLabelText('Message');
+
+	await server.emitEvent('notification:new', buildNotification(friend, { kind: 'tripStarted' }));
+
+	await waitFor(() => expect(fakes.push.listPresented()).toHaveLength(1));
+});
+
+test('a tap opens the chat', async () => {
+	const { fakes } = await renderWithNotification();
+
+	await act(() => fakes.push.tapNotification(notification.id));
+
+	expect(await screen.findByLabelText('Nudge Maya')).toBeOnTheScreen();
+});
+
+test('a tap that launches the app opens the chat', async () => {
+	const { relaunch } = await renderWithNotification();
+
+	await relaunch({ beforeLaunch: ({ push }) => push.tapNotification(notification.id) });
+
+	expect(await screen.findByLabelText('Nudge Maya')).toBeOnTheScreen();
+});
+
+describe('a presented notification is dismissed', () => {
+	test('when another device reads the chat', async () => {
+		const { fakes, server } = await renderWithNotification();
+
+		await server.emitEvent('message:read', { friendId: friend.id, unreadCount: 0, sequence: 1 });
+
+		await waitFor(() => expect(fakes.push.listPresented()).toEqual([]));
+	});
+
+	test('when its person has left the circle, also without an event', async () => {
+		const { fakes, server } = await renderWithNotification();
+		server.routes['GET /circle'] = { friends: [] };
+
+		await triggerWake(fakes);
+
+		await waitFor(() => expect(fakes.push.listPresented()).toEqual([]));
+	});
+
+	test('at sign-out', async () => {
+		const { fakes, server } = await renderWithNotification();
+
+		await act(async () => server.revokeSession());
+
+		await waitFor(() => expect(fakes.push.listPresented()).toEqual([]));
+	});
+});
