@@ -9,3 +9,9 @@ export const TOTAL_METRICS = ['steps', 'sleepMin'];
 
 /** The length of each history range. */
 export const RANGE_DAYS = { day: 1, week: 7, quarter: 90 };
+
+/** The metrics with one value per day, which have no `day` range. */
+export const DAILY_METRICS = ['restingHr', ...TOTAL_METRICS];
+
+/** The length of one point in the `day` range. */
+export const BUCKET_MINUTES = 30;

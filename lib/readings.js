@@ -1,4 +1,4 @@
-import { PRESSURE_TYPES, RANGE_DAYS } from '@/constants/metrics';
+import { DAILY_METRICS, PRESSURE_TYPES, RANGE_DAYS } from '@/constants/metrics';
 
 /** Returns the metric that the reading `type` belongs to. */
 export function getMetric(type) {
@@ -8,6 +8,13 @@ export function getMetric(type) {
 /** Returns the switch of a share policy that covers `metric`. */
 export function getSharingType(metric) {
 	return metric === 'hr' ? 'heartRate' : 'vitals';
+}
+
+/** Returns the history ranges that `metric` has a chart for. */
+export function listRanges(metric) {
+	return Object.keys(RANGE_DAYS).filter(
+		(range) => range !== 'day' || !DAILY_METRICS.includes(metric),
+	);
 }
 
 /** Returns the length of the user's own history window. */
@@ -27,4 +34,24 @@ export function mergeReading(latest, reading) {
 		today: reading.localDate > latest.today ? reading.localDate : latest.today,
 		readings: [...latest.readings.filter((other) => other !== current), reading],
 	};
+}
+
+/**
+ * Returns the latest `{ values, measuredAt, isToday }` of `metric`, or undefined without one.
+ * `values` has two items for `bp`, whose halves count only with an equal `measuredAt`.
+ */
+function findMeasurement({ today, readings }, metric) {
+	const types = metric === 'bp' ? PRESSURE_TYPES : [metric];
+	const parts = types.map((type) => readings.find((reading) => reading.type === type));
+	if (!parts.every((part) => part && part.measuredAt === parts[0].measuredAt)) return undefined;
+	return {
+		values: parts.map(({ value }) => value),
+		measuredAt: parts[0].measuredAt,
+		isToday: parts[0].localDate === today,
+	};
+}
+
+/** Maps each of `metrics` to its measurement in `latest`, or to undefined. */
+export function findMeasurements(latest, metrics) {
+	return Object.fromEntries(metrics.map((metric) => [metric, findMeasurement(latest, metric)]));
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { refetchCircle, updateCachedFriend } from './circle';
 import { buildFriendKey } from './friendData';
+import { refetchProfile } from './profile';
 import { METRICS } from '@/constants/metrics';
 import { useAccount } from '@/hooks/useAccount';
 import { getMetric, getSharingType, mergeReading } from '@/lib/readings';
@@ -49,7 +50,18 @@ export function useHistory(ownerId, metric, range) {
 	const account = useAccount();
 	return useQuery({
 		queryKey: [...buildHistoryKey(account, ownerId, metric), range],
-		queryFn: () => account.api.getHistory(ownerId, { metric, range }),
+		async queryFn() {
+			try {
+				return await account.api.getHistory(ownerId, { metric, range });
+			} catch (error) {
+				// Plus can expire without an event, and then the cached window is too long.
+				if (error.code === 'history_locked') {
+					refetchProfile(account.queryClient);
+					refetchCircle(account.queryClient);
+				}
+				throw error;
+			}
+		},
 	});
 }
 

@@ -1,3 +1,44 @@
+import { useRef } from 'react';
+
+import { ImportProgress } from '@/components/health/ImportProgress';
+import { OwnReadings } from '@/components/health/OwnReadings';
+import { ReadingsSkeleton } from '@/components/health/ReadingsSkeleton';
+import { RouteHistory } from '@/components/routes/RouteHistory';
+import { TabHeader } from '@/components/ui/Header';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { WatchSyncChip } from '@/components/watch/WatchSyncChip';
+import { useAccount } from '@/hooks/useAccount';
+import { useLatestReadings, useRefreshReadings } from '@/queries/readings';
+
 export default function HealthScreen() {
-	return null;
+	const { userId, wake } = useAccount();
+	const query = useLatestReadings(userId);
+	const refreshReadings = useRefreshReadings(userId);
+	const scrollRef = useRef(null);
+
+	// A wake-up imports new samples, whose events then update the screen.
+	function handleRefresh() {
+		wake();
+		return refreshReadings();
+	}
+
+	return (
+		<Screen
+			kind="tab"
+			header={<TabHeader title="My Health" trailing={<WatchSyncChip />} />}
+			scrollRef={scrollRef}
+			onRefresh={handleRefresh}
+		>
+			<ImportProgress />
+			<QueryContent
+				query={query}
+				skeleton={<ReadingsSkeleton />}
+				errorTitle="Couldn’t load your readings"
+			>
+				{(latest) => <OwnReadings latest={latest} scrollRef={scrollRef} />}
+			</QueryContent>
+			<RouteHistory />
+		</Screen>
+	);
 }

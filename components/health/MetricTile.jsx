@@ -1,0 +1,33 @@
+import { METRIC_LABELS } from './metricLabels';
+import { MetricTitle } from './MetricTitle';
+import { MetricValue } from './MetricValue';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { describeMeasurement, formatValueParts } from '@/lib/readingText';
+
+/** Half of a row in the grid of readings, or a whole row when it is alone in it. */
+export function Tile({ metric, children, ...props }) {
+	return (
+		<Card className="min-h-24 grow basis-2/5 gap-1 px-3" {...props}>
+			{metric && <MetricTitle metric={metric} isShort />}
+			{children}
+		</Card>
+	);
+}
+
+export function MetricTile({ metric, measurement, onPress }) {
+	const { title, unit } = METRIC_LABELS[metric];
+	const { parts, caption, isStale } = describeMeasurement(measurement, unit, useNow());
+	return (
+		<Tile
+			metric={metric}
+			aria-label={`${title}, ${formatValueParts(parts)}, ${caption}`}
+			accessibilityHint="Shows its chart"
+			onPress={onPress}
+		>
+			<MetricValue parts={parts} variant="value" isStale={isStale} />
+			<Text variant="caption">{caption}</Text>
+		</Tile>
+	);
+}

@@ -1,0 +1,75 @@
+import { useRouter } from 'expo-router';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useStore } from 'zustand';
+
+import { MetricGrid } from './MetricGrid';
+import { Tile } from './MetricTile';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { METRICS } from '@/constants/metrics';
+import { useAccount } from '@/hooks/useAccount';
+import { findMeasurements, getOwnHistoryDays } from '@/lib/readings';
+import { useProfile } from '@/queries/profile';
+
+// HealthKit does not reveal a denied read permission, so both causes are always named.
+const NOT_SHARED_TITLE = 'Not shared from health data';
+const NOT_SHARED_CAUSES =
+	'Either Nearbeat isn’t allowed to read it, or your health app has nothing recent.';
+
+/** The user's own `latest` readings and their charts. */
+export function OwnReadings({ latest, scrollRef }) {
+	const router = useRouter();
+	const profile = useProfile();
+	const { health } = useAccount();
+	const enabledMetrics = useStore(health.store, (state) => state.enabledMetrics);
+	const measurements = findMeasurements(latest, METRICS);
+	const emptyCount = METRICS.filter((metric) => !measurements[metric]).length;
+
+	/** A type that is off is turned on in the app; the permission for one that is on, in the system. */
+	function openSettings(isEnabled) {
+		return isEnabled ? health.openSettings() : router.push('/health-data');
+	}
+
+	if (emptyCount === METRICS.length) {
+		const isEnabled = enabledMetrics.length > 0;
+		return (
+			<Card className="p-0">
+				<EmptyState
+					icon={HeartPulse}
+					iconColor="heart"
+					title={NOT_SHARED_TITLE}
+					message={NOT_SHARED_CAUSES}
+					action={{
+						label: isEnabled ? 'Open settings' : 'Choose health data',
+						onPress: () => openSettings(isEnabled),
+					}}
+				/>
+			</Card>
+		);
+	}
+
+	return (
+		<>
+			<MetricGrid
+				ownerId={profile.id}
+				historyDays={getOwnHistoryDays(profile)}
+				measurements={measurements}
+				scrollRef={scrollRef}
+				renderEmptyTile={(metric) => (
+					<Tile metric={metric} onPress={() => openSettings(enabledMetrics.includes(metric))}>
+						<Text variant="caption">{NOT_SHARED_TITLE}</Text>
+						<Text variant="caption" className="font-semibold text-tint">
+							Open settings
+						</Text>
+					</Tile>
+				)}
+			/>
+			{emptyCount > 0 && (
+				<Text variant="caption" className="px-1">
+					Missing something? {NOT_SHARED_CAUSES}
+				</Text>
+			)}
+		</>
+	);
+}
