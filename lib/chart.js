@@ -7,7 +7,7 @@ const BUCKET_MS = BUCKET_MINUTES * MINUTE_MS;
 const SCALE_STEPS = [1, 10, 100, 1000, 10_000, 100_000].flatMap((magnitude) =>
 	[1, 2, 3, 4, 5].map((factor) => factor * magnitude),
 );
-const SECTION_COUNTS = [2, 3];
+const SECTION_COUNTS = [2, 3, 4];
 const MIN_SCALE_SPAN = 4;
 
 /**
@@ -29,7 +29,10 @@ export function buildColumns({ startDate, series }, range) {
 	return columns;
 }
 
-/** Returns the round `{ min, max, ticks }` that enclose `points` most tightly. Totals start at 0. */
+/**
+ * Returns the round `{ min, max, ticks }` that enclose `points` most tightly, with the fewest
+ * ticks. The scale of a total starts at 0.
+ */
 export function buildScale(metric, points) {
 	const unit = metric === 'sleepMin' ? HOUR_MS / MINUTE_MS : 1;
 	const highest = Math.max(MIN_SCALE_SPAN * unit, ...points.map(({ max }) => max));
@@ -48,7 +51,7 @@ export function buildScale(metric, points) {
 	});
 	return candidates
 		.filter(({ max }) => max >= highest && (metric !== 'spo2' || max <= 100))
-		.reduce((best, scale) => (scale.max - scale.min < best.max - best.min ? scale : best));
+		.reduce((best, scale) => (scale.max - scale.min <= best.max - best.min ? scale : best));
 }
 
 /**

@@ -14,6 +14,7 @@ const MAX_CAPSULE_WIDTH = 10;
 const MIN_POINT_WIDTH = 4;
 const MIN_BAR_HEIGHT = 2;
 const BAR_RADIUS = 5;
+const EMPTY_STACK = { value: 0, color: 'transparent' };
 
 function getMarkShape(metric, columnWidth) {
 	const filledWidth = columnWidth * COLUMN_FILL_RATIO;
@@ -27,12 +28,12 @@ function getMarkShape(metric, columnWidth) {
 }
 
 function renderConnector() {
-	return <View className="w-0.5 grow self-center bg-pressure/30" />;
+	return <View className="w-px grow self-center bg-pressure/30" />;
 }
 
 /** Converts `marks` to the segments of a stacked bar, in which a transparent one lifts the next. */
 function buildStacks(marks, markColors, borderRadius) {
-	if (marks.length === 0) return [{ value: 0, color: 'transparent' }];
+	if (marks.length === 0) return [EMPTY_STACK];
 	return marks.flatMap(({ bottom, top }, index) => {
 		const previousTop = marks[index - 1]?.top ?? 0;
 		const start = Math.max(bottom, previousTop);
@@ -52,20 +53,24 @@ export const ChartPlot = memo(function ChartPlot({ metric, color, columns, colum
 	);
 	const { width, minHeight, radius } = getMarkShape(metric, columnWidth);
 	const markColors = metric === 'bp' ? [colors.foreground, colors[color]] : [colors[color]];
-	const stackData = columns.map(({ points }) => {
+	const bars = columns.map(({ points }) => {
 		const marks = buildMarks(points, { metric, scale, minHeight, plotHeight: PLOT_HEIGHT });
 		return { stacks: buildStacks(marks, markColors, radius) };
 	});
+	// The library applies `initialSpacing` once or twice depending on the layout engine, so an empty
+	// bar centres the marks in their columns instead.
+	const spacerWidth = PLOT_INSET + (columnWidth - width) / 2;
+	const spacer = { spacing: 0, stacks: [{ ...EMPTY_STACK, barWidth: spacerWidth }] };
 
 	return (
 		<BarChart
-			stackData={stackData}
+			stackData={[spacer, ...bars]}
 			width={columns.length * columnWidth + 2 * PLOT_INSET}
 			height={PLOT_HEIGHT}
 			maxValue={PLOT_HEIGHT}
 			barWidth={width}
 			spacing={columnWidth - width}
-			initialSpacing={PLOT_INSET + (columnWidth - width) / 2}
+			initialSpacing={0}
 			endSpacing={0}
 			noOfSections={scale.ticks.length - 1}
 			rulesType={ruleTypes.SOLID}
@@ -81,8 +86,11 @@ export const ChartPlot = memo(function ChartPlot({ metric, color, columns, colum
 				color: colors.muted,
 				fontFamily: typography.fontFamily.normal,
 				fontSize: 11,
+				textAlign: 'right',
+				width: Y_AXIS_WIDTH,
 			}}
 			allowFontScaling={false}
+			animationDuration={0}
 			disablePress
 			disableScroll
 		/>

@@ -17,7 +17,7 @@ function ColumnHighlight({ index, columnWidth }) {
 	const left = PLOT_INSET + (index + 0.5) * columnWidth - width / 2;
 	return (
 		<View
-			className="absolute top-0 rounded-t-lg bg-muted/25"
+			className="absolute top-0 rounded-t-lg bg-muted/15"
 			style={{ left, width, height: PLOT_TOP + PLOT_HEIGHT }}
 		/>
 	);

@@ -3,6 +3,6 @@ export const PLOT_HEIGHT = 120;
 export const PLOT_TOP = 10;
 /** Room beside the outer columns for marks that are wider than a column. */
 export const PLOT_INSET = 2;
-export const Y_AXIS_WIDTH = 30;
+export const Y_AXIS_WIDTH = 28;
 export const X_AXIS_HEIGHT = 22;
 export const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + X_AXIS_HEIGHT;

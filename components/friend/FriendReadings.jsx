@@ -39,7 +39,7 @@ export function FriendReadings({ friend, scrollRef }) {
 					icon={HeartPulse}
 					iconColor="muted"
 					title="No readings shared"
-					message={`If ${friend.displayName} shares heart rate or vitals with you, they’ll show up here.`}
+					message="If they share heart rate or vitals with you, you’ll see them here."
 				/>
 			</Card>
 		);

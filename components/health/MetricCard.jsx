@@ -20,6 +20,21 @@ function formatHeadline({ parts, caption }) {
 	return `${parts ? formatValueParts(parts) : 'No readings'}, ${caption}`;
 }
 
+/** The unit is left to the headline beside it, except in a duration. */
+function Statistic({ parts }) {
+	return (
+		<View className="ml-auto">
+			{['h', 'min'].includes(parts[0].unit) ? (
+				<MetricValue parts={parts} variant="heading" />
+			) : (
+				<Text variant="heading" className="font-bold">
+					{parts[0].number}
+				</Text>
+			)}
+		</View>
+	);
+}
+
 /** `headline` is the latest reading or the selected column; `statistic` covers the whole chart. */
 function CardHeader({ metric, headline, statistic }) {
 	return (
@@ -36,7 +51,7 @@ function CardHeader({ metric, headline, statistic }) {
 						No readings
 					</Text>
 				)}
-				{statistic && <MetricValue parts={statistic.parts} variant="heading" />}
+				{statistic && <Statistic parts={statistic.parts} />}
 			</View>
 			<Text variant="caption">{headline.caption}</Text>
 		</View>

@@ -9,7 +9,7 @@ import { describeMeasurement, formatValueParts } from '@/lib/readingText';
 /** Half of a row in the grid of readings, or a whole row when it is alone in it. */
 export function Tile({ metric, children, ...props }) {
 	return (
-		<Card className="min-h-24 grow basis-2/5 gap-1 px-3" {...props}>
+		<Card className="grow basis-2/5 gap-1" {...props}>
 			{metric && <MetricTitle metric={metric} isShort />}
 			{children}
 		</Card>
@@ -27,7 +27,7 @@ export function MetricTile({ metric, measurement, onPress }) {
 			onPress={onPress}
 		>
 			<MetricValue parts={parts} variant="value" isStale={isStale} />
-			<Text variant="caption">{caption}</Text>
+			<Text variant="caption">{caption.replace(' · ', '\n')}</Text>
 		</Tile>
 	);
 }

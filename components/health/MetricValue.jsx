@@ -9,9 +9,9 @@ export function MetricValue({ parts, variant, isStale = false }) {
 		<Text variant={variant} className={cn('font-bold', isStale && 'text-muted')}>
 			{parts.map(({ number, unit }, index) => (
 				<Fragment key={unit}>
-					{number}
+					{index > 0 ? ` ${number} ` : `${number} `}
 					<Text variant="caption" maxFontSizeMultiplier={1.4} className="tracking-normal">
-						{index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
+						{unit}
 					</Text>
 				</Fragment>
 			))}

@@ -3,6 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useStore } from 'zustand';
 
 import { MetricGrid } from './MetricGrid';
+import { METRIC_LABELS } from './metricLabels';
 import { Tile } from './MetricTile';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -57,7 +58,11 @@ export function OwnReadings({ latest, scrollRef }) {
 				measurements={measurements}
 				scrollRef={scrollRef}
 				renderEmptyTile={(metric) => (
-					<Tile metric={metric} onPress={() => openSettings(enabledMetrics.includes(metric))}>
+					<Tile
+						metric={metric}
+						aria-label={`${METRIC_LABELS[metric].title}, ${NOT_SHARED_TITLE}, Open settings`}
+						onPress={() => openSettings(enabledMetrics.includes(metric))}
+					>
 						<Text variant="caption">{NOT_SHARED_TITLE}</Text>
 						<Text variant="caption" className="font-semibold text-tint">
 							Open settings
