@@ -34,7 +34,7 @@ export async function connectHealth(account) {
 	account.onWake(importChanges);
 	account.onClose(() => {
 		close();
-		return setEnabledMetrics([]);
+		return health.observeChanges([], handleChange);
 	});
 
 	return {

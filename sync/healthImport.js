@@ -65,7 +65,7 @@ export async function createHealthImport({ health, outbox, storage, store }) {
 	const isEnabled = (metric) => !isClosed && store.getState().enabledMetrics.includes(metric);
 
 	async function enqueueChanges(metric, changes) {
-		if (!isEnabled(metric)) return false;
+		if (!isEnabled(metric) || store.getState().isPaused) return false;
 		const isStored = await enqueueReadings(outbox, changes);
 		if (!isStored) store.setState({ isPaused: true });
 		return isStored;
