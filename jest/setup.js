@@ -36,3 +36,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 		measureItemLayout: () => ({ ...screenLayout, height: 80 }),
 	};
 });
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+	__esModule: true,
+	...require('@gorhom/bottom-sheet/mock'),
+}));
