@@ -8,7 +8,7 @@ const colors = Object.fromEntries(
 module.exports = {
 	content: {
 		relative: true,
-		files: ['./{app,components}/**/*.{js,jsx}', './dev/{fakes,panel}/**/*.jsx'],
+		files: ['./{app,components,widgets}/**/*.{js,jsx}', './dev/{fakes,panel}/**/*.jsx'],
 	},
 	presets: [require('nativewind/preset')],
 	darkMode: 'class',
