@@ -21,7 +21,10 @@ export function Dialog({ isOpen, onClose, title, message, cancelLabel = 'Cancel'
 				<WindowOverlay>
 					<ThemeScope theme={theme} style={StyleSheet.absoluteFill}>
 						<View className="flex-1 items-center justify-center bg-black/60 px-6 py-12">
-							<AlertDialog.Content style={{ width: '100%', maxWidth: 360, maxHeight: '100%' }}>
+							<AlertDialog.Content
+								aria-modal
+								style={{ width: '100%', maxWidth: 360, maxHeight: '100%' }}
+							>
 								<View className="shrink overflow-hidden rounded-[20px] border border-border bg-background">
 									<SampleDataBanner />
 									<ScrollView contentContainerClassName="gap-2.5 p-4 pb-2">
