@@ -15,7 +15,13 @@ module.exports = {
 	// Each weight of Inter is a font family of its own, so `font-bold` selects a family.
 	corePlugins: { fontWeight: false },
 	theme: {
-		colors: { ...colors, black: '#000000', transparent: 'transparent' },
+		// Tailwind's base styles colour placeholders gray-400.
+		colors: {
+			...colors,
+			gray: { 400: colors.muted },
+			black: '#000000',
+			transparent: 'transparent',
+		},
 		fontSize,
 		extend: { fontFamily, borderRadius: { card: '14px' } },
 	},

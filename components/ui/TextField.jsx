@@ -33,7 +33,7 @@ export function TextField({ control, name, label, hint, className, onChangeText,
 				maxFontSizeMultiplier={2}
 				placeholderTextColor={colors.muted}
 				className={cn(
-					'min-h-[50px] rounded-card border bg-card px-4 py-3 font-normal text-[17px] text-foreground outline-none placeholder:text-muted',
+					'min-h-[50px] rounded-card border bg-card px-4 py-3 font-normal text-[17px] text-foreground outline-none',
 					error ? 'border-destructive' : 'border-transparent focus:border-tint',
 					className,
 				)}

@@ -3,9 +3,15 @@ import { createPersistedStore } from '@/stores/persistedStore';
 export function createFakeNetwork({ storage }) {
 	const store = createPersistedStore(storage, 'dev:network', { hasNetwork: true });
 	return {
-		subscribe: (listener) => store.subscribe(({ hasNetwork }) => listener(hasNetwork)),
+		subscribe(listener) {
+			listener(store.getState().hasNetwork);
+			return store.subscribe(({ hasNetwork }) => listener(hasNetwork));
+		},
 
 		store,
-		setHasNetwork: (hasNetwork) => store.setState({ hasNetwork }),
+		async setHasNetwork(hasNetwork) {
+			await store.ready;
+			await store.setState({ hasNetwork });
+		},
 	};
 }
