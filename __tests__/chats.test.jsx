@@ -268,6 +268,35 @@ describe('an unsent message', () => {
 	});
 });
 
+describe('the Friend page', () => {
+	const renderFriendPage = () => renderChats({ path: `/friends/${friend.id}` });
+
+	test('opens the chat', async () => {
+		await renderFriendPage();
+
+		await pressButton('Message');
+
+		expect(await screen.findByLabelText('Nudge Maya')).toBeOnTheScreen();
+	});
+
+	test('sends a reaction', async () => {
+		await renderFriendPage();
+
+		await pressButton('React');
+		await pressButton('Send a heart');
+
+		await waitFor(() => expect(chat.messages).toMatchObject([{ kind: 'reaction', body: '❤️' }]));
+	});
+
+	test('sends a nudge', async () => {
+		await renderFriendPage();
+
+		await pressButton('Nudge');
+
+		expect(await screen.findByText('You nudged Maya')).toBeOnTheScreen();
+	});
+});
+
 describe('after a removal', () => {
 	async function removeFriend(server) {
 		server.routes['GET /circle'] = { friends: [] };

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { buildFriend } from '@/jest/builders';
 import { buildNotification, createFakeChat } from '@/jest/chatBuilders';
@@ -10,6 +11,7 @@ let friend;
 let notification;
 
 beforeEach(() => {
+	AppState.currentState = 'active';
 	friend = buildFriend();
 	notification = buildNotification(friend);
 });
@@ -70,6 +72,16 @@ test('a notification of the open chat is acknowledged but not presented', async 
 
 	await waitFor(() => expect(server.listRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(1));
 	expect(fakes.push.listPresented()).toEqual([]);
+});
+
+test('a notification of the open chat is presented while the app is in the background', async () => {
+	AppState.currentState = 'background';
+	const { fakes, server } = await renderPhone({ path: `/chats/${friend.id}` });
+	await screen.findByLabelText('Message');
+
+	await server.emitEvent('notification:new', notification);
+
+	await waitFor(() => expect(fakes.push.listPresented()).toEqual([notification]));
 });
 
 test('a trip of the friend in the open chat is presented', async () => {

@@ -18,7 +18,7 @@ export async function connectNotifications(account) {
 	const store = createStore(() => ({ permission: undefined }));
 	const pushService = await createPushService({ api, storage });
 	const installationToken = randomUUID();
-	let openChatFriendId = null;
+	const openChats = new Set();
 
 	const dismissMatching = (predicate) => push.dismissMatching(predicate).catch(console.warn);
 	const dismissChat = (friendId) => dismissMatching((other) => isAboutChat(other, friendId));
@@ -36,7 +36,7 @@ export async function connectNotifications(account) {
 
 	async function presentNotification(notification) {
 		const { kind, actorId } = notification;
-		if (isAboutChat(notification, openChatFriendId)) return;
+		if ([...openChats].some(({ friendId }) => isAboutChat(notification, friendId))) return;
 		if ((await push.getPermission()) !== 'granted') return;
 		if (CHAT_KINDS.includes(kind)) {
 			await dismissMatching((other) => other.kind === kind && other.actorId === actorId);
@@ -69,10 +69,11 @@ export async function connectNotifications(account) {
 		},
 		/** Suppresses the notifications of one chat until the returned function is called. */
 		suppressChat(friendId) {
-			openChatFriendId = friendId;
+			const openChat = { friendId };
+			openChats.add(openChat);
 			dismissChat(friendId);
 			return () => {
-				if (openChatFriendId === friendId) openChatFriendId = null;
+				openChats.delete(openChat);
 			};
 		},
 	};

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import Vibrate from 'lucide-react-native/icons/vibrate';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { FriendMenu } from '@/components/safety/FriendMenu';
 import { Avatar } from '@/components/ui/Avatar';
@@ -11,6 +11,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatAge, isReadingStale } from '@/lib/time';
+
+// On narrower phones the heart rate and its age need the room.
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 function HeartRateLine({ measurement: { value, measuredAt } }) {
 	const now = useNow();
@@ -26,6 +29,7 @@ function HeartRateLine({ measurement: { value, measuredAt } }) {
 }
 
 export function ChatHeader({ friend, onNudge, isNudging }) {
+	const { width } = useWindowDimensions();
 	return (
 		<Header
 			trailing={
@@ -44,10 +48,10 @@ export function ChatHeader({ friend, onNudge, isNudging }) {
 			<Pressable
 				role="link"
 				accessibilityHint="Opens their page"
-				className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+				className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-60"
 				onPress={() => router.push(`/friends/${friend.id}`)}
 			>
-				<Avatar person={friend} size={38} />
+				{width >= MIN_WIDTH_FOR_AVATAR && <Avatar person={friend} size={38} />}
 				<View className="flex-1">
 					<Text variant="heading" numberOfLines={1} className="text-left">
 						{friend.displayName}

@@ -12,7 +12,11 @@ import { useAccount } from '@/hooks/useAccount';
 import { buildThreadRows } from '@/lib/threadRows';
 import { useUnsentMessages } from '@/queries/messages';
 
-const SCROLL_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+const SCROLL_POSITION = {
+	startRenderingFromBottom: true,
+	autoscrollToBottomThreshold: 0.25,
+	animateAutoScrollToBottom: false,
+};
 
 const getRowId = ({ message }) => message.id;
 const getRowType = ({ message }) => message.kind;

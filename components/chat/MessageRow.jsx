@@ -25,7 +25,7 @@ function NudgeNotice({ text }) {
 	return (
 		<View className="my-1.5 max-w-full flex-row items-center gap-1.5 self-center rounded-full bg-card px-3 py-1.5">
 			<Icon icon={Vibrate} color="muted" size={14} />
-			<Text variant="caption" className="shrink font-medium">
+			<Text variant="caption" numberOfLines={1} className="shrink font-medium">
 				{text}
 			</Text>
 		</View>

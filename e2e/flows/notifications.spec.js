@@ -1,3 +1,5 @@
+const { randomUUID } = require('node:crypto');
+
 const { openChat, sendText } = require('../support/chats');
 const { expect, test } = require('../support/fixtures');
 
@@ -56,6 +58,25 @@ test('a tap on a friend request opens Add friend', async ({ members, openPhone }
 	await tapFirstNotification(page);
 
 	await expect(page).toHaveURL('/add-friend');
+});
+
+test('a tap on a departure leaves the chat for the map', async ({ openPhone }) => {
+	await maya.shareWith(alex, { trips: true });
+	const page = await openChat(openPhone, alex, maya);
+	await maya.sendRequest('POST', '/trips', {
+		id: randomUUID(),
+		destName: 'Union Station',
+		destLat: 43.645,
+		destLng: -79.381,
+		mode: 'walk',
+		followerIds: [alex.id],
+		position: { lat: 43.663, lng: -79.381, accuracyM: 10 },
+	});
+
+	await tapFirstNotification(page);
+
+	await expect(page).toHaveURL(`/map?friendId=${maya.id}`);
+	await expect(page.getByRole('tab', { name: 'Map' })).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a tap in one chat opens another', async ({ members, openPhone }) => {

@@ -1,7 +1,9 @@
 const { expect } = require('@playwright/test');
 const { randomUUID } = require('node:crypto');
 
-const READING_AGE_MS = 2 * 60 * 1000;
+const { uploadHeartRates } = require('./readings');
+
+const TWO_MINUTES_IN_DAYS = 2 / (24 * 60);
 
 function sendText(sender, recipient, body) {
 	const message = { id: randomUUID(), kind: 'text', body };
@@ -18,12 +20,7 @@ async function listMessages(member, friend) {
 
 /** Uploads a heart rate that was measured two minutes ago. */
 function uploadHeartRate(member, value) {
-	const measuredAt = Date.now() - READING_AGE_MS;
-	const localDate = new Date(measuredAt).toISOString().slice(0, 10);
-	return member.sendRequest('POST', '/readings', {
-		readings: [{ type: 'hr', value, measuredAt, localDate, source: 'watch' }],
-		utcOffsetMinutes: 0,
-	});
+	return uploadHeartRates(member, [{ value, ageDays: TWO_MINUTES_IN_DAYS }]);
 }
 
 /** Opens the phone of `member` on the chat with `friend`, and waits for its messages. */
