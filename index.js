@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { modelName } from 'expo-device';
 
+import { registerAndroidWidgets } from '@/adapters/androidWidgets';
 import { background } from '@/adapters/background';
 import { billing } from '@/adapters/billing';
 import { files } from '@/adapters/files';
@@ -20,6 +21,7 @@ import { createApp } from '@/createApp';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL is not set. See .env.example.');
 
+registerAndroidWidgets();
 registerRootComponent(
 	createApp({
 		serverUrl,
