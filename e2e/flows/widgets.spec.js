@@ -20,7 +20,7 @@ test('privacy: timed sharing ends in the widgets while offline', async ({
 	members,
 	openPhone,
 }) => {
-	const policy = { locationEndsAt: clock.getTime() + HOUR_MS };
+	const policy = { endsAt: clock.getTime() + HOUR_MS };
 	const { member } = await createSharingPair({ clock, members }, policy);
 	const page = await openPhone(member);
 	await pollWidget(page, 'FriendsMap').toContain('Maya');

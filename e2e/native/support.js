@@ -55,4 +55,21 @@ function prebuildProject() {
 	return directory;
 }
 
-module.exports = { exportBundles, prebuildProject, PROJECT_ROOT, runTool };
+/** Lists the native classes of `modules/` that autolinking registers on "apple" or "android". */
+function listLinkedClasses(platform) {
+	const output = runTool(['expo-modules-autolinking', 'resolve', '--json', '--platform', platform]);
+	const localNames = fs.readdirSync(path.join(PROJECT_ROOT, 'modules'));
+	const packages = JSON.parse(output).modules.filter(({ packageName }) =>
+		localNames.includes(packageName),
+	);
+	if (platform === 'apple') {
+		return packages.flatMap(({ modules, appDelegateSubscribers }) => [
+			...modules.map((entry) => entry.class),
+			...appDelegateSubscribers,
+		]);
+	}
+	const modules = packages.flatMap(({ projects }) => projects).flatMap((project) => project.modules);
+	return modules.map(({ classifier }) => classifier);
+}
+
+module.exports = { exportBundles, listLinkedClasses, prebuildProject, PROJECT_ROOT };
