@@ -32,7 +32,7 @@ export function buildFriend({ access, policy, ...fields } = {}) {
 		displayName: 'Maya',
 		historyDays: 7,
 		access: { ...NOTHING_SHARED, ...access },
-		policy: { ...NOTHING_SHARED, updatedAt: 1, ...policy },
+		policy: { ...NOTHING_SHARED, updatedAt: 1, locationEnabledAt: 0, ...policy },
 		...fields,
 	};
 }

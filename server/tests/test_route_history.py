@@ -50,7 +50,10 @@ def test_recording_is_off_by_default(friend):
 
 
 def test_recording_setting_is_saved(recorder):
-    assert recorder.get("/me/location-settings").json == {"isRecordingRoutes": True}
+    assert recorder.get("/me/location-settings").json == {
+        "isRecordingRoutes": True,
+        "recordingSince": get_current_time(),
+    }
 
 
 def test_nothing_is_recorded_after_turning_recording_off(recorder):

@@ -66,4 +66,7 @@ class LocationSettingsUpdate(RequestModel):
 
 
 class LocationSettingsResponse(ResponseModel):
+    """Points dated before `recordingSince` are not recorded."""
+
     is_recording_routes: bool
+    recording_since: int | None = None

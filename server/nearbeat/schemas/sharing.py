@@ -17,7 +17,10 @@ class SharedData(ResponseModel):
 
 
 class SharePolicyResponse(SharedData):
+    """The friend sees no point dated before `locationEnabledAt`, which resuming also moves."""
+
     updated_at: int
+    location_enabled_at: int
 
 
 class SharePolicyUpdate(RequestModel):

@@ -17,8 +17,8 @@ def lock_settings(user_id: UUID) -> LocationSettings:
 
 def get_settings(user_id: UUID) -> LocationSettingsResponse:
     settings = db.session.get(LocationSettings, user_id)
-    is_recording = settings is not None and settings.recording_since is not None
-    return LocationSettingsResponse(is_recording_routes=is_recording)
+    since = settings.recording_since if settings else None
+    return LocationSettingsResponse(is_recording_routes=since is not None, recording_since=since)
 
 
 def set_recording(user_id: UUID, is_recording: bool) -> LocationSettingsResponse:
@@ -28,4 +28,4 @@ def set_recording(user_id: UUID, is_recording: bool) -> LocationSettingsResponse
     elif settings.recording_since is None:
         settings.recording_since = get_current_time()
     db.session.commit()
-    return LocationSettingsResponse(is_recording_routes=is_recording)
+    return get_settings(user_id)

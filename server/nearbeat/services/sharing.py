@@ -22,7 +22,9 @@ TIMED_FIELDS = ("heart_rate", "vitals", "location")
 
 def build_policy_response(policy: SharePolicy | AnyRow, now: int) -> SharePolicyResponse:
     fields = visibility.evaluate_policy(policy, now)
-    return SharePolicyResponse(**fields, updated_at=policy.updated_at)
+    return SharePolicyResponse(
+        **fields, updated_at=policy.updated_at, location_enabled_at=policy.location_enabled_at
+    )
 
 
 def update_policy(
