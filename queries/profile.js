@@ -37,3 +37,18 @@ export function useUpdateProfile() {
 export function useRegenerateInviteCode() {
 	return useProfileMutation((api) => api.regenerateInviteCode());
 }
+
+/** Opens the photo library and uploads the chosen photo. Cancelling changes nothing. */
+export function useChooseAvatar() {
+	const { adapters, api, queryClient } = useAccount();
+	return useMutation({
+		async mutationFn() {
+			const photo = await adapters.photoPicker.pickPhoto();
+			if (photo) queryClient.setQueryData(PROFILE_KEY, await api.uploadAvatar(photo));
+		},
+	});
+}
+
+export function useDeleteAvatar() {
+	return useProfileMutation((api) => api.deleteAvatar());
+}

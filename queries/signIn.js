@@ -11,10 +11,11 @@ export function useSendSignInCode() {
 }
 
 export function useSignIn() {
-	const { adapters, session, signInApi } = useApp();
+	const { adapters, preferences, session, signInApi } = useApp();
 	return useMutation({
 		async mutationFn({ email, code }) {
 			const tokens = await signInApi.signIn({ email, code, deviceName: adapters.deviceName });
+			await preferences.setState({ pendingSetupUserId: tokens.userId });
 			await session.saveTokens(tokens);
 		},
 		meta: { isErrorInline: true },

@@ -1,4 +1,4 @@
-import { useProfile } from './profile';
+import { useProfile, useProfileMutation } from './profile';
 import { useNow } from '@/hooks/useNow';
 
 /** Returns the user's own status until it expires. */
@@ -6,4 +6,12 @@ export function useOwnStatus() {
 	const { status } = useProfile();
 	const now = useNow();
 	return status?.expiresAt > now ? status : undefined;
+}
+
+export function useSetStatus() {
+	return useProfileMutation((api, status) => api.setStatus(status));
+}
+
+export function useClearStatus() {
+	return useProfileMutation((api) => api.clearStatus());
 }

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -51,6 +52,25 @@ export default function SignInScreen() {
 				returnKeyType="send"
 				onSubmitEditing={submitEmail}
 			/>
+			<View className="items-center pt-3">
+				<Text variant="caption" className="text-center">
+					By continuing, you agree to our terms and privacy statement.
+				</Text>
+				<View className="flex-row flex-wrap justify-center">
+					<Button
+						variant="link"
+						size="small"
+						label="Terms"
+						onPress={() => router.push('/legal/terms')}
+					/>
+					<Button
+						variant="link"
+						size="small"
+						label="Privacy"
+						onPress={() => router.push('/legal/privacy')}
+					/>
+				</View>
+			</View>
 		</Screen>
 	);
 }

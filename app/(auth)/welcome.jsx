@@ -1,20 +1,33 @@
 import { useRouter } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { PreviewButton } from '@/components/preview/PreviewButton';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { CircleIllustration } from '@/components/welcome/CircleIllustration';
+import { useApp } from '@/hooks/useApp';
 
 export default function WelcomeScreen() {
 	const router = useRouter();
+	const hasInvite = useStore(useApp().invite, ({ code }) => code !== null);
 	return (
 		<Screen
 			contentClassName="items-center justify-center gap-7 pt-4"
 			footer={
 				<View className="gap-2.5 px-2">
+					{hasInvite && (
+						<Banner
+							icon={UserRoundPlus}
+							color="tint"
+							title="You’re invited"
+							message="Sign in to add your friend."
+						/>
+					)}
 					<Button icon={Mail} label="Continue with email" onPress={() => router.push('/sign-in')} />
 					<PreviewButton />
 					<Text variant="caption" className="pt-1 text-center">
