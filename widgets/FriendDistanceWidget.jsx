@@ -1,4 +1,4 @@
-import { Avatar, FlexibleColumn, Frame, Label, Measurement, Row } from './parts';
+import { Avatar, COMPACT_HEIGHT, FlexibleColumn, Frame, Label, Measurement, Row } from './parts';
 import { SetupPrompt } from './SetupPrompt';
 import { formatClockTime } from '@/lib/time';
 import { APP_URL } from '@/lib/widgetSnapshot';
@@ -25,7 +25,7 @@ export function FriendDistanceWidget({ snapshot, friendId, colors, width, height
 			style={{ justifyContent: 'space-between' }}
 		>
 			<Row style={{ flexGap: 7 }}>
-				<Avatar person={person} size={height < 140 ? 24 : 30} colors={colors} />
+				<Avatar person={person} size={height < COMPACT_HEIGHT ? 24 : 30} colors={colors} />
 				<FlexibleColumn>
 					<Label text={person.name} size={15} weight="semibold" color={colors.foreground} />
 				</FlexibleColumn>

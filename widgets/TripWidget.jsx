@@ -7,6 +7,7 @@ import { formatClockTime } from '@/lib/time';
 import { APP_URL } from '@/lib/widgetSnapshot';
 
 const TRIP_HEIGHT = 96;
+const MIN_WIDTH_FOR_AVATAR = 290;
 const MARKER_SIZE = 24;
 const TRACK_HEIGHT = 6;
 
@@ -38,10 +39,10 @@ function TripSummary({ trip, colors, width, now }) {
 			clickAction="OPEN_URI"
 			clickActionData={{ uri: trip.person.url }}
 			accessibilityLabel={`${trip.title} to ${trip.destination}. ${etaLabel} ${etaTime}. ${formatTripProgress(trip)}`}
-			style={{ width: 'match_parent', flexGap: 2 }}
+			style={{ width: 'match_parent', flexGap: 3 }}
 		>
 			<Row style={{ flexGap: 10 }}>
-				<Avatar person={trip.person} size={38} colors={colors} />
+				{width >= MIN_WIDTH_FOR_AVATAR && <Avatar person={trip.person} size={38} colors={colors} />}
 				<FlexibleColumn>
 					<Label text={trip.title} size={15} weight="semibold" color={colors.foreground} />
 					<Label text={`to ${trip.destination}`} color={colors.muted} />

@@ -5,6 +5,8 @@ import { buildIconSvg } from './icons';
 import { fontFamily } from '@/constants/typography.json';
 
 export const PADDING = 12;
+/** A widget below this height uses smaller values and icons. */
+export const COMPACT_HEIGHT = 140;
 
 // A widget cannot grow or scroll, so its text follows the system's font size only this far.
 const MAX_FONT_SCALE = 1.15;
@@ -88,20 +90,23 @@ export function Avatar({ person, size, colors, style }) {
 	);
 }
 
-// The width of a bold digit, as a fraction of the font size.
+// The width of a bold digit and the space below the baseline, as fractions of the font size.
 const CHARACTER_WIDTH = 0.66;
+const DESCENT = 0.3;
+const UNIT_SIZE = 13;
 const UNIT_WIDTH = 34;
 
 /** A dominant `value` with its `unit` and `caption`, as large as the widget's size allows. */
 export function Measurement({ value, unit, caption, color, colors, width, height }) {
 	const availableWidth = width - 2 * PADDING - (unit ? UNIT_WIDTH : 0);
 	const fittingSize = availableWidth / (value.length * CHARACTER_WIDTH);
-	const size = Math.floor(Math.min(height < 140 ? 26 : 44, fittingSize));
+	const size = Math.floor(Math.min(height < COMPACT_HEIGHT ? 26 : 44, fittingSize));
+	const baselineOffset = Math.max(size - UNIT_SIZE, 0) * DESCENT;
 	return (
 		<FlexWidget style={{ width: 'match_parent' }}>
 			<Row style={{ alignItems: 'flex-end', flexGap: 5 }}>
 				<Label text={value} size={size} weight="bold" color={color} />
-				<Label text={unit} size={13} color={colors.muted} style={{ marginBottom: size / 7 }} />
+				<Label text={unit} size={UNIT_SIZE} color={colors.muted} style={{ marginBottom: baselineOffset }} />
 			</Row>
 			<Label text={caption} size={width < 150 ? 11 : 12} color={colors.muted} />
 		</FlexWidget>
