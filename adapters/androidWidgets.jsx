@@ -39,8 +39,8 @@ function renderAndSchedule({ widgetName, widgetId, width, height }) {
 	const now = Date.now();
 	const nextChangeAt = findNextChange(snapshot, now);
 	if (Number.isFinite(nextChangeAt)) {
-requireNativeModule('WidgetAlarm').schedule(widgetId, nextChangeAt);
-}
+		requireNativeModule('WidgetAlarm').schedule(widgetId, nextChangeAt);
+	}
 
 	const props = { snapshot, now, width, height, friendId: readFriendId(widgetId) };
 	return {

@@ -1,3 +1,6 @@
+// Android can open this screen before the app's root layout has loaded the styles.
+import '../global.css';
+
 import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import { Linking, ScrollView, useColorScheme, View } from 'react-native';

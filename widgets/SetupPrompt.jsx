@@ -12,8 +12,8 @@ const MIN_ROW_LAYOUT_WIDTH = 250;
 export function SetupPrompt({ hint, url, colors, width, height }) {
 	const isWide = width >= MIN_ROW_LAYOUT_WIDTH;
 	const layout = isWide
-			? { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', flexGap: 12 }
-			: { justifyContent: 'space-between' };
+		? { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', flexGap: 12 }
+		: { justifyContent: 'space-between' };
 	const markSize = !isWide && height < COMPACT_HEIGHT ? 26 : 38;
 	return (
 		<Frame url={url} label={`${hint}. ${SETUP_TEXT}`} colors={colors} style={layout}>
@@ -21,7 +21,14 @@ export function SetupPrompt({ hint, url, colors, width, height }) {
 				<Icon name="heartPulse" color={colors.white} size={markSize * 0.56} />
 			</Disc>
 			<FlexWidget>
-				<Label text={SETUP_TEXT} size={14} weight="semibold" maxLines={2} color={colors.foreground} style={isWide ? {} : { width: WRAPPED_TEXT_WIDTH }} />
+				<Label
+					text={SETUP_TEXT}
+					size={14}
+					weight="semibold"
+					maxLines={2}
+					color={colors.foreground}
+					style={isWide ? {} : { width: WRAPPED_TEXT_WIDTH }}
+				/>
 				<Label text={hint} color={colors.muted} />
 			</FlexWidget>
 		</Frame>

@@ -24,7 +24,10 @@ function ProgressBar({ trip, colors, width }) {
 			<FlexWidget
 				style={{ ...track, width: markerOffset + MARKER_SIZE / 2, backgroundColor: colors.tint }}
 			/>
-			<Disc size={MARKER_SIZE} style={{ marginLeft: markerOffset, backgroundColor: colors.primary }}>
+			<Disc
+				size={MARKER_SIZE}
+				style={{ marginLeft: markerOffset, backgroundColor: colors.primary }}
+			>
 				<Icon name={trip.mode} color={colors.white} size={14} />
 			</Disc>
 		</OverlapWidget>
@@ -79,7 +82,13 @@ export function TripWidget({ snapshot, colors, width, height, now }) {
 			style={{ justifyContent: 'center', paddingVertical: 0, flexGap: 10 }}
 		>
 			{trips.map((trip) => (
-				<TripSummary key={trip.id} trip={trip} colors={colors} width={width - 2 * PADDING} now={now} />
+				<TripSummary
+					key={trip.id}
+					trip={trip}
+					colors={colors}
+					width={width - 2 * PADDING}
+					now={now}
+				/>
 			))}
 		</Frame>
 	);

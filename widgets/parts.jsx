@@ -106,7 +106,12 @@ export function Measurement({ value, unit, caption, color, colors, width, height
 		<FlexWidget style={{ width: 'match_parent' }}>
 			<Row style={{ alignItems: 'flex-end', flexGap: 5 }}>
 				<Label text={value} size={size} weight="bold" color={color} />
-				<Label text={unit} size={UNIT_SIZE} color={colors.muted} style={{ marginBottom: baselineOffset }} />
+				<Label
+					text={unit}
+					size={UNIT_SIZE}
+					color={colors.muted}
+					style={{ marginBottom: baselineOffset }}
+				/>
 			</Row>
 			<Label text={caption} size={width < 150 ? 11 : 12} color={colors.muted} />
 		</FlexWidget>

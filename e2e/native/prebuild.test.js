@@ -204,7 +204,9 @@ describe('local modules', () => {
 			const declaredClasses = fs
 				.readdirSync(MODULES_DIRECTORY, { recursive: true })
 				.filter((file) => file.endsWith(extension))
-				.flatMap((file) => listClasses(fs.readFileSync(path.join(MODULES_DIRECTORY, file), 'utf8')));
+				.flatMap((file) =>
+					listClasses(fs.readFileSync(path.join(MODULES_DIRECTORY, file), 'utf8')),
+				);
 
 			assert.notDeepEqual(declaredClasses, []);
 			assert.deepEqual(listLinkedClasses(platform).sort(), declaredClasses.sort());

@@ -17,7 +17,12 @@ const BUILD_ENVIRONMENT = {
 
 /** Runs a command of the project's packages and returns its output. */
 function runTool(args, cwd = PROJECT_ROOT) {
-	return execFileSync('npx', args, { cwd, env: BUILD_ENVIRONMENT, encoding: 'utf8', stdio: 'pipe' });
+	return execFileSync('npx', args, {
+		cwd,
+		env: BUILD_ENVIRONMENT,
+		encoding: 'utf8',
+		stdio: 'pipe',
+	});
 }
 
 /** Creates a directory that is deleted when the process exits. */
@@ -68,7 +73,9 @@ function listLinkedClasses(platform) {
 			...appDelegateSubscribers,
 		]);
 	}
-	const modules = packages.flatMap(({ projects }) => projects).flatMap((project) => project.modules);
+	const modules = packages
+		.flatMap(({ projects }) => projects)
+		.flatMap((project) => project.modules);
 	return modules.map(({ classifier }) => classifier);
 }
 

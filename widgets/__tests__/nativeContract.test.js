@@ -16,9 +16,13 @@ const listMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) =
 
 /** The type of each field of each struct, such as `STRUCTS.Pin.distance === 'Distance?'`. */
 const STRUCTS = Object.fromEntries(
-	listMatches(readSource('targets/widgets/Snapshot.swift'), /struct (\w+): Decodable {([^}]*)}/g).map(
-		([name, body]) => [name, Object.fromEntries(listMatches(body, /(?:let|var) (\w+): (\S+)/g))],
-	),
+	listMatches(
+		readSource('targets/widgets/Snapshot.swift'),
+		/struct (\w+): Decodable {([^}]*)}/g,
+	).map(([name, body]) => [
+		name,
+		Object.fromEntries(listMatches(body, /(?:let|var) (\w+): (\S+)/g)),
+	]),
 );
 
 const SCALAR_CHECKS = {
