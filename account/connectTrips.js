@@ -5,10 +5,14 @@ import {
 	isFinishQueued,
 	sendTripFinish,
 } from '@/queries/trips';
+import { createPersistedStore } from '@/stores/persistedStore';
 
-/** Keeps the user's own trip and the followed trips current, and sends queued trip endings. */
-export function connectTrips(account) {
-	const { events, outbox, queryClient, onWake } = account;
+/**
+ * Keeps the user's own trip and the followed trips current, and sends queued trip endings.
+ * The returned `store` holds what Start Trip remembers, which stays on this phone.
+ */
+export async function connectTrips(account) {
+	const { events, outbox, queryClient, storage, onWake } = account;
 	const activeTripQuery = buildActiveTripQuery(account);
 	queryClient.setQueryDefaults(ACTIVE_TRIP_KEY, activeTripQuery);
 
@@ -21,4 +25,13 @@ export function connectTrips(account) {
 	outbox.register('trip', { send: (payload) => sendTripFinish(account, payload) });
 	events.on('trip:update', (event) => applyTripUpdate(account, event));
 	onWake(() => queryClient.prefetchQuery({ ...activeTripQuery, staleTime: 0 }));
+
+	const store = createPersistedStore(storage, 'trips', {
+		home: null,
+		work: null,
+		recentDestinations: [],
+		lastMode: 'walk',
+	});
+	await store.ready;
+	return { store };
 }

@@ -3,9 +3,6 @@
 import { formatClockTime } from './time';
 import { MINUTE_MS } from '@/constants/time';
 
-/** The server refuses a destination within this distance, and counts it as an arrival. */
-export const ARRIVAL_RADIUS_M = 100;
-
 // The server refreshes an ETA every 5 minutes, so a trip that is on time can pass it by that much.
 const LATE_THRESHOLD_MS = 5 * MINUTE_MS;
 // A phone on a trip uploads every 5 minutes, so this is two missed uploads.
@@ -56,6 +53,18 @@ export function formatEta(trip, now) {
 export function formatSilence({ startedAt, locatedAt = startedAt }, now) {
 	const silenceMs = now - locatedAt;
 	return silenceMs > SILENCE_THRESHOLD_MS ? `No update for ${formatTravelTime(silenceMs)}` : null;
+}
+
+/** Tells whether `trip` is late or its traveller's phone is silent. */
+export function needsAttention(trip, now) {
+	return isTripLate(trip, now) || formatSilence(trip, now) !== null;
+}
+
+/** Returns "Maya is following", "Maya and Jonas are following" or "3 friends are following". */
+export function formatFollowers(names) {
+	if (names.length === 0) return 'Sharing your trip';
+	if (names.length === 1) return `${names[0]} is following`;
+	return `${names.length === 2 ? names.join(' and ') : `${names.length} friends`} are following`;
 }
 
 /** Tells whether `update` describes the `cached` trip and is not older than it. */

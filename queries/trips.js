@@ -1,8 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 
 import { getCachedFriends, refetchCircle, revokeCachedData, updateCachedFriend } from './circle';
 import { buildFriendKey } from './friendData';
+import { MINUTE_MS } from '@/constants/time';
 import { useAccount } from '@/hooks/useAccount';
+import { addRecentDestination } from '@/lib/destinations';
 import { isCurrentUpdate } from '@/lib/trips';
 
 export const ACTIVE_TRIP_KEY = ['activeTrip'];
@@ -32,6 +35,64 @@ function refetchActiveTrip(queryClient) {
 	return queryClient.invalidateQueries({ queryKey: ACTIVE_TRIP_KEY, refetchType: 'all' });
 }
 
+// Three decimals are about 100 m, so that a small move does not request a new estimate.
+const roundCoordinate = (degrees) => Number(degrees.toFixed(3));
+
+/** The query's data maps each travel mode to its duration. It waits for both arguments. */
+export function useTravelTimes(position, destination) {
+	const { api } = useAccount();
+	const request = position &&
+		destination && {
+			lat: roundCoordinate(position.lat),
+			lng: roundCoordinate(position.lng),
+			destLat: destination.lat,
+			destLng: destination.lng,
+		};
+
+	async function fetchTravelTimes() {
+		const { modes } = await api.estimateTrip(request);
+		return Object.fromEntries(modes.map(({ mode, durationMs }) => [mode, durationMs]));
+	}
+
+	return useQuery({
+		queryKey: ['travelTimes', request],
+		queryFn: request ? fetchTravelTimes : skipToken,
+		gcTime: MINUTE_MS,
+		meta: { isMemoryOnly: true },
+	});
+}
+
+export function useStartTrip() {
+	const { api, location, outbox, queryClient, trips } = useAccount();
+	return useMutation({
+		meta: { isErrorInline: true },
+		async mutationFn({ destination, mode, followerIds }) {
+			// The previous trip's ending, or a sharing change, may still be queued.
+			await outbox.flush();
+			const { lat, lng, accuracyM } = await location.getCurrentPosition();
+			return api.startTrip({
+				id: randomUUID(),
+				destName: destination.name,
+				destLat: destination.lat,
+				destLng: destination.lng,
+				mode,
+				followerIds,
+				position: { lat, lng, accuracyM },
+			});
+		},
+		onSuccess(trip, { destination, mode }) {
+			queryClient.setQueryData(ACTIVE_TRIP_KEY, trip);
+			trips.store.setState(({ recentDestinations }) => ({
+				recentDestinations: addRecentDestination(recentDestinations, destination),
+				lastMode: mode,
+			}));
+		},
+		onError: () => void refetchCircle(queryClient),
+		// A request that timed out may have started the trip, and a started one may be over already.
+		onSettled: () => void refetchActiveTrip(queryClient),
+	});
+}
+
 /** Removes the trip `tripId` from the cache, and discards any response requested before. */
 async function removeActiveTrip(queryClient, tripId) {
 	await queryClient.cancelQueries({ queryKey: ACTIVE_TRIP_KEY });
@@ -46,7 +107,10 @@ export async function finishTrip({ outbox, queryClient }, tripId, state) {
 
 export function useFinishTrip(tripId) {
 	const account = useAccount();
-	return useMutation({ mutationFn: (state) => finishTrip(account, tripId, state) });
+	return useMutation({
+		mutationFn: (state) => finishTrip(account, tripId, state),
+		onSuccess: () => void account.adapters.haptics.playSuccess(),
+	});
 }
 
 export async function sendTripFinish({ api, queryClient }, { tripId, state, endedAt }) {

@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
 
 /** The stacking order of markers. */
-export const MARKER_LAYERS = { destination: 1, dot: 2, friend: 3, selectedFriend: 4 };
+export const MARKER_LAYERS = { dot: 1, destination: 2, friend: 3, prominentFriend: 4 };
 
 export function DestinationMarker({ position, label }) {
 	const { Marker } = useAccount().adapters.map;

@@ -1,0 +1,79 @@
+import { useMemo, useState } from 'react';
+
+import { BaseMap } from './BaseMap';
+import { FriendPin } from './FriendPin';
+import { DotMarker } from './markers';
+import { TripRoute } from './TripRoute';
+import { useAccount } from '@/hooks/useAccount';
+import { useOwnPosition } from '@/hooks/useOwnPosition';
+import { clusterFriends, getFocusCamera } from '@/lib/mapFocus';
+import { useActiveTrip } from '@/queries/trips';
+
+// More chips than this would cover the map. Friends on a trip always have one.
+const MAX_CHIP_COUNT = 6;
+
+/**
+ * The pins and trips of the user and of `friends`, who all have a location. The camera follows
+ * `focus` until the user moves the map, and again once `focus` is a new object.
+ */
+export function FriendsMap({
+	friends,
+	focus,
+	selectedId,
+	size,
+	insetTop,
+	insetBottom,
+	onFocusChange,
+}) {
+	const { userId } = useAccount();
+	const user = { location: useOwnPosition(), trip: useActiveTrip() };
+	const [gesture, setGesture] = useState(null);
+
+	const visibleSize = { width: size.width, height: size.height - insetTop - insetBottom };
+	const scene = { friends, user, size: visibleSize };
+	const { center, zoom } = getFocusCamera(focus, scene);
+	const gestureCamera = gesture?.focus === focus ? gesture.camera : null;
+	// The map moves for each new camera object, so there must be none for a mere re-render.
+	const followedCamera = useMemo(
+		() => (gestureCamera ? null : { center: { lat: center.lat, lng: center.lng }, zoom }),
+		[center.lat, center.lng, gestureCamera, zoom],
+	);
+	const camera = gestureCamera ?? followedCamera;
+	const clusters = clusterFriends(friends, { camera, size, selectedId });
+
+	/** Zooms in on a cluster. If that would not separate it, selects one of `members`. */
+	function focusCluster(members) {
+		const friendIds = members.map(({ id }) => id);
+		const clusterFocus = { kind: 'friends', friendIds };
+		const clusterCamera = getFocusCamera(clusterFocus, scene);
+		const isSeparable = clusterFriends(members, { camera: clusterCamera, size }).length > 1;
+		const nextId = friendIds.find((id) => id !== selectedId) ?? selectedId;
+		onFocusChange(isSeparable ? clusterFocus : { kind: 'friends', friendIds: [nextId] });
+	}
+
+	return (
+		<BaseMap
+			camera={followedCamera}
+			insetTop={insetTop}
+			insetBottom={insetBottom}
+			onGesture={(newCamera) => setGesture({ focus, camera: newCamera })}
+		>
+			{user.trip && <TripRoute ownerId={userId} trip={user.trip} location={user.location} />}
+			{friends.map(
+				({ id, location, trip }) =>
+					trip && <TripRoute key={trip.id} ownerId={id} trip={trip} location={location} />,
+			)}
+			{user.location && <DotMarker position={user.location} label="Your location" hasHalo />}
+			{clusters.map((members) => (
+				<FriendPin
+					key={members[0].id}
+					friend={members[0]}
+					otherCount={members.length - 1}
+					isSelected={members[0].id === selectedId}
+					hasRoomForChip={clusters.length <= MAX_CHIP_COUNT}
+					onPress={() => focusCluster(members)}
+				/>
+			))}
+		</BaseMap>
+	);
+}

@@ -1,0 +1,41 @@
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { DESTINATION_ICONS } from './destinationIcons';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { SAVED_DESTINATION_NAMES } from '@/lib/destinations';
+
+function Shortcut({ kind, label, accessibilityLabel = label, onPress }) {
+	return (
+		<Pressable
+			role="button"
+			aria-label={accessibilityLabel}
+			className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-card px-3 active:opacity-70"
+			onPress={onPress}
+		>
+			<Icon icon={DESTINATION_ICONS[kind]} size={15} />
+			<Text className="font-medium">{label}</Text>
+		</Pressable>
+	);
+}
+
+/** Home, Work and pin drop. `onPickPin(kind)` also sets a Home or Work that is not saved yet. */
+export function DestinationShortcuts({ onChoose, onPickPin }) {
+	const saved = useStore(useAccount().trips.store);
+	return (
+		<View className="flex-row flex-wrap gap-1.5">
+			{Object.entries(SAVED_DESTINATION_NAMES).map(([kind, name]) => (
+				<Shortcut
+					key={kind}
+					kind={kind}
+					label={name}
+					accessibilityLabel={saved[kind] ? name : `Set ${name}`}
+					onPress={() => (saved[kind] ? onChoose(saved[kind]) : onPickPin(kind))}
+				/>
+			))}
+			<Shortcut kind="pin" label="Drop a pin" onPress={() => onPickPin('pin')} />
+		</View>
+	);
+}

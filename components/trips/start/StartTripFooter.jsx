@@ -1,0 +1,44 @@
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOwnPosition } from '@/hooks/useOwnPosition';
+import { cn } from '@/lib/cn';
+import { getErrorMessage } from '@/lib/errors';
+import { isAtDestination } from '@/lib/locationRules';
+import { formatTravelTime } from '@/lib/trips';
+import { useTravelTimes } from '@/queries/trips';
+
+/** The Start button with the estimate, under what it will do or why it cannot. */
+export function StartTripFooter({ destination, mode, hasFollowers, startTrip, onStart }) {
+	const position = useOwnPosition();
+	const isOffline = useIsOffline();
+	const durationMs = useTravelTimes(position, destination).data?.[mode];
+
+	const isTooClose =
+		position && isAtDestination(position, { destLat: destination.lat, destLng: destination.lng });
+	const errorMessage = isTooClose
+		? ERROR_MESSAGES.destination_too_close
+		: startTrip.error && getErrorMessage(startTrip.error);
+	const note = hasFollowers
+		? 'Followers see exactly where you are until you arrive or end it.'
+		: 'Choose at least one friend to follow your trip.';
+
+	return (
+		<>
+			<Text
+				role={errorMessage ? 'alert' : undefined}
+				variant="caption"
+				className={cn('text-center', errorMessage && 'text-destructive')}
+			>
+				{errorMessage ?? note}
+			</Text>
+			<Button
+				label={durationMs && !isTooClose ? `Start · about ${formatTravelTime(durationMs)}` : 'Start'}
+				disabled={isOffline || isTooClose || !hasFollowers}
+				isLoading={startTrip.isPending || startTrip.isSuccess}
+				onPress={onStart}
+			/>
+		</>
+	);
+}

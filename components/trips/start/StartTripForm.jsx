@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { BackgroundLocationHint } from './BackgroundLocationHint';
+import { DestinationPreview } from './DestinationPreview';
+import { DestinationResults } from './DestinationResults';
+import { DestinationSearchField } from './DestinationSearchField';
+import { DestinationShortcuts } from './DestinationShortcuts';
+import { FollowerPicker } from './FollowerPicker';
+import { PinPicker } from './PinPicker';
+import { StartTripFooter } from './StartTripFooter';
+import { StartTripSheet } from './StartTripGate';
+import { TRAVEL_MODES } from '@/components/trips/travelModes';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAccount } from '@/hooks/useAccount';
+import { isSavedDestination } from '@/lib/destinations';
+
+const MODE_OPTIONS = Object.entries(TRAVEL_MODES).map(([value, mode]) => ({ value, ...mode }));
+
+/** Chooses a destination, a mode and followers among `friends`. `friendId` starts out chosen. */
+export function StartTripForm({ friends, friendId, startTrip }) {
+	const { adapters, trips } = useAccount();
+	const [searchText, setSearchText] = useState('');
+	const [destination, setDestination] = useState(null);
+	const [pinKind, setPinKind] = useState(null);
+	const [mode, setMode] = useState(trips.store.getState().lastMode);
+	const [chosenIds, setChosenIds] = useState(friendId ? [friendId] : []);
+
+	const followerIds = friends
+		.filter(({ id, policy }) => policy.trips && chosenIds.includes(id))
+		.map(({ id }) => id);
+
+	function changeSearchText(text) {
+		setSearchText(text);
+		setDestination(null);
+	}
+
+	function chooseDestination(newDestination) {
+		Keyboard.dismiss();
+		startTrip.reset();
+		setSearchText(newDestination.name);
+		setDestination(newDestination);
+		setPinKind(null);
+	}
+
+	function choosePin(pin) {
+		if (isSavedDestination(pin)) trips.store.setState({ [pin.kind]: pin });
+		chooseDestination(pin);
+	}
+
+	function showStartedTrip() {
+		adapters.haptics.playSuccess();
+		router.dismissTo('/map');
+	}
+
+	if (pinKind) {
+		return (
+			<PinPicker
+				kind={pinKind}
+				destination={destination}
+				onChoose={choosePin}
+				onCancel={() => setPinKind(null)}
+			/>
+		);
+	}
+
+	const footer = destination && (
+		<StartTripFooter
+			destination={destination}
+			mode={mode}
+			hasFollowers={followerIds.length > 0}
+			startTrip={startTrip}
+			onStart={() =>
+				startTrip.mutate({ destination, mode, followerIds }, { onSuccess: showStartedTrip })
+			}
+		/>
+	);
+	return (
+		<StartTripSheet footer={footer}>
+			<DestinationSearchField value={searchText} onChangeText={changeSearchText} />
+			<DestinationShortcuts onChoose={chooseDestination} onPickPin={setPinKind} />
+			{destination ? (
+				<>
+					<DestinationPreview
+						destination={destination}
+						onMovePin={() => setPinKind(isSavedDestination(destination) ? destination.kind : 'pin')}
+					/>
+					<SegmentedControl label="Travel mode" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+					<FollowerPicker friends={friends} followerIds={followerIds} firstId={friendId} setChosenIds={setChosenIds} />
+					<BackgroundLocationHint />
+				</>
+			) : (
+				<DestinationResults
+					searchText={searchText}
+					onChoose={chooseDestination}
+					onPickPin={() => setPinKind('pin')}
+				/>
+			)}
+		</StartTripSheet>
+	);
+}
