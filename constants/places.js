@@ -226,7 +226,8 @@ const LANDMARKS = [
 	['Te Papa', 'Wellington', -41.2905, 174.7821],
 ];
 
-const buildPlaces = (kind, rows) => rows.map(([name, city, lat, lng]) => ({ kind, name, city, lat, lng }));
+const buildPlaces = (kind, rows) =>
+	rows.map(([name, city, lat, lng]) => ({ kind, name, city, lat, lng }));
 
 export const PLACES = [
 	...buildPlaces('station', STATIONS),

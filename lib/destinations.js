@@ -40,8 +40,12 @@ function matchesWords({ name, city = '', kind }, queryWords) {
  */
 export function searchDestinations(query, position, ownDestinations = []) {
 	const queryWords = splitWords(query);
-	const places = PLACES.filter((place) => !ownDestinations.some((own) => isSamePosition(own, place)));
-	const matches = [...ownDestinations, ...places].filter((place) => matchesWords(place, queryWords));
+	const places = PLACES.filter(
+		(place) => !ownDestinations.some((own) => isSamePosition(own, place)),
+	);
+	const matches = [...ownDestinations, ...places].filter((place) =>
+		matchesWords(place, queryWords),
+	);
 	if (position) {
 		matches.sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second));
 	}

@@ -1,5 +1,11 @@
 import { getDistanceM } from './geo';
-import { centerCamera, fitCamera, getMetresPerPoint, projectPosition, unprojectOffset } from './mapCamera';
+import {
+	centerCamera,
+	fitCamera,
+	getMetresPerPoint,
+	projectPosition,
+	unprojectOffset,
+} from './mapCamera';
 import { getDestination } from './trips';
 
 const FIT_MARGIN = 64;
@@ -53,7 +59,9 @@ export function getFocusCamera(focus, { friends, user, size }) {
  */
 export function clusterFriends(friends, { camera, size, selectedId }) {
 	const isProminent = ({ id, trip }) => id === selectedId || Boolean(trip);
-	const orderedFriends = [...friends].sort((first, second) => isProminent(second) - isProminent(first));
+	const orderedFriends = [...friends].sort(
+		(first, second) => isProminent(second) - isProminent(first),
+	);
 	const clusters = [];
 	for (const friend of orderedFriends) {
 		const { x, y } = projectPosition(friend.location, camera);

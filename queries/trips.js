@@ -132,6 +132,7 @@ export function useTripPath(ownerId, tripId) {
 	return useQuery({
 		queryKey: buildPathKey(ownerId, userId, tripId),
 		queryFn: async () => (await api.getTripPath(tripId)).points,
+		gcTime: MINUTE_MS,
 		meta: { isMemoryOnly: true },
 	}).data;
 }

@@ -100,7 +100,14 @@ export function FriendPin({ friend, otherCount, isSelected, hasRoomForChip, onPr
 				position={location}
 				anchorY={chip ? FACE_SIZE / 2 / HEIGHT_WITH_CHIP : 0.5}
 				label={label}
-				appearanceKey={[label, chip?.color, hasPhoto && avatarUrl, isFaded, isSelected, scheme].join()}
+				appearanceKey={[
+					label,
+					chip?.color,
+					hasPhoto && avatarUrl,
+					isFaded,
+					isSelected,
+					scheme,
+				].join()}
 				zIndex={isProminent ? MARKER_LAYERS.prominentFriend : MARKER_LAYERS.friend}
 				onPress={onPress}
 			>
@@ -108,7 +115,12 @@ export function FriendPin({ friend, otherCount, isSelected, hasRoomForChip, onPr
 					className="items-center justify-between"
 					style={{ height: chip ? HEIGHT_WITH_CHIP : FACE_SIZE }}
 				>
-					<PinFace friend={friend} otherCount={otherCount} isSelected={isSelected} isFaded={isFaded} />
+					<PinFace
+						friend={friend}
+						otherCount={otherCount}
+						isSelected={isSelected}
+						isFaded={isFaded}
+					/>
 					{chip && <PinChip {...chip} />}
 				</View>
 			</Marker>

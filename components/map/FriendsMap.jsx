@@ -12,6 +12,15 @@ import { useActiveTrip } from '@/queries/trips';
 // More chips than this would cover the map. Friends on a trip always have one.
 const MAX_CHIP_COUNT = 6;
 
+/** Returns the same object while `camera` has the same values: the map moves for each new one. */
+function useStableCamera(camera) {
+	const { center: { lat, lng } = {}, zoom } = camera ?? {};
+	return useMemo(
+		() => (zoom === undefined ? null : { center: { lat, lng }, zoom }),
+		[lat, lng, zoom],
+	);
+}
+
 /**
  * The pins and trips of the user and of `friends`, who all have a location. The camera follows
  * `focus` until the user moves the map, and again once `focus` is a new object.
@@ -31,13 +40,8 @@ export function FriendsMap({
 
 	const visibleSize = { width: size.width, height: size.height - insetTop - insetBottom };
 	const scene = { friends, user, size: visibleSize };
-	const { center, zoom } = getFocusCamera(focus, scene);
 	const gestureCamera = gesture?.focus === focus ? gesture.camera : null;
-	// The map moves for each new camera object, so there must be none for a mere re-render.
-	const followedCamera = useMemo(
-		() => (gestureCamera ? null : { center: { lat: center.lat, lng: center.lng }, zoom }),
-		[center.lat, center.lng, gestureCamera, zoom],
-	);
+	const followedCamera = useStableCamera(gestureCamera ? null : getFocusCamera(focus, scene));
 	const camera = gestureCamera ?? followedCamera;
 	const clusters = clusterFriends(friends, { camera, size, selectedId });
 

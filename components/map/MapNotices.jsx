@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/Banner';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { SampleDataBanner } from '@/components/ui/SampleDataBanner';
 import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/lib/toast';
 import { isPermissionGranted } from '@/lib/locationRules';
+import { showErrorToast } from '@/lib/toast';
 
 const BANNER_CLASS_NAME = 'mx-4 mt-2.5 border border-border';
 

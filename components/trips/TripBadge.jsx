@@ -19,7 +19,11 @@ export function TripBadge({ trip }) {
 				<Text variant="caption" numberOfLines={1} className={cn('shrink', textClassName)}>
 					{trip.destName}
 				</Text>
-				<Text variant="caption" maxFontSizeMultiplier={1.3} className={cn('shrink-0', textClassName)}>
+				<Text
+					variant="caption"
+					maxFontSizeMultiplier={1.3}
+					className={cn('shrink-0', textClassName)}
+				>
 					{` · ${formatSilence(trip, now) ?? formatTimeLeft(trip, now)}`}
 				</Text>
 			</View>

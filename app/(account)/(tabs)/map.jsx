@@ -49,7 +49,11 @@ export default function MapScreen() {
 			>
 				<MapNotices />
 			</View>
-			<MapControls top={insetTop} hasFriends={locatedFriends.length > 0} onFocusChange={changeFocus} />
+			<MapControls
+				top={insetTop}
+				hasFriends={locatedFriends.length > 0}
+				onFocusChange={changeFocus}
+			/>
 			<FriendsSheet
 				query={query}
 				selectedId={selectedId}

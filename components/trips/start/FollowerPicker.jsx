@@ -38,7 +38,13 @@ function FollowerRow({ friend, isChosen, onChange }) {
 			role="checkbox"
 			aria-checked={isChosen}
 			description={isUsuallyApproximate && 'Sees your precise location during this trip'}
-			trailing={<Icon icon={isChosen ? CircleCheck : Circle} color={isChosen ? 'tint' : 'muted'} size={24} />}
+			trailing={
+				<Icon
+					icon={isChosen ? CircleCheck : Circle}
+					color={isChosen ? 'tint' : 'muted'}
+					size={24}
+				/>
+			}
 			onPress={() => onChange(!isChosen)}
 		/>
 	);
@@ -74,7 +80,11 @@ export function FollowerPicker({ friends, followerIds, firstId, setChosenIds }) 
 					/>
 				))}
 				{listedFriends.length < friends.length && (
-					<Button variant="link" label={`Show all ${friends.length} friends`} onPress={() => setIsExpanded(true)} />
+					<Button
+						variant="link"
+						label={`Show all ${friends.length} friends`}
+						onPress={() => setIsExpanded(true)}
+					/>
 				)}
 			</List>
 		</Section>

@@ -71,13 +71,22 @@ export function PinPicker({ kind, destination, onChoose, onCancel }) {
 					returnKeyType="done"
 				/>
 			)}
-			<Button label={savedName ? `Save as ${savedName}` : 'Use this spot'} disabled={!pin} onPress={submitPin} />
+			<Button
+				label={savedName ? `Save as ${savedName}` : 'Use this spot'}
+				disabled={!pin}
+				onPress={submitPin}
+			/>
 		</>
 	);
 	return (
 		<StartTripSheet
 			isScrollable={false}
-			header={<PinPickerHeader title={savedName ? `Set ${savedName}` : 'Drop a pin'} onCancel={onCancel} />}
+			header={
+				<PinPickerHeader
+					title={savedName ? `Set ${savedName}` : 'Drop a pin'}
+					onCancel={onCancel}
+				/>
+			}
 			footer={footer}
 		>
 			<BaseMap camera={camera} onPress={setPin}>

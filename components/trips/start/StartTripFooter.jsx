@@ -34,7 +34,9 @@ export function StartTripFooter({ destination, mode, hasFollowers, startTrip, on
 				{errorMessage ?? note}
 			</Text>
 			<Button
-				label={durationMs && !isTooClose ? `Start · about ${formatTravelTime(durationMs)}` : 'Start'}
+				label={
+					durationMs && !isTooClose ? `Start · about ${formatTravelTime(durationMs)}` : 'Start'
+				}
 				disabled={isOffline || isTooClose || !hasFollowers}
 				isLoading={startTrip.isPending || startTrip.isSuccess}
 				onPress={onStart}

@@ -86,8 +86,18 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 						destination={destination}
 						onMovePin={() => setPinKind(isSavedDestination(destination) ? destination.kind : 'pin')}
 					/>
-					<SegmentedControl label="Travel mode" options={MODE_OPTIONS} value={mode} onChange={setMode} />
-					<FollowerPicker friends={friends} followerIds={followerIds} firstId={friendId} setChosenIds={setChosenIds} />
+					<SegmentedControl
+						label="Travel mode"
+						options={MODE_OPTIONS}
+						value={mode}
+						onChange={setMode}
+					/>
+					<FollowerPicker
+						friends={friends}
+						followerIds={followerIds}
+						firstId={friendId}
+						setChosenIds={setChosenIds}
+					/>
 					<BackgroundLocationHint />
 				</>
 			) : (
