@@ -35,7 +35,7 @@ function renderStartTrip({ permission = 'always', routes, ...options } = {}) {
 }
 
 async function chooseTower() {
-	fireEvent.changeText(await screen.findByLabelText('Destination'), 'cn tow');
+	fireEvent.changeText(await screen.findByLabelText('Search destinations'), 'cn tow');
 	await pressButton(/CN Tower/);
 }
 
@@ -88,7 +88,7 @@ test('a follower with approximate location is marked as seeing the trip precisel
 
 	await chooseTower();
 
-	expect(screen.getByText('Sees your precise location during this trip')).toBeOnTheScreen();
+	expect(screen.getByText('Precise, not approximate, on this trip')).toBeOnTheScreen();
 });
 
 test('a refused start shows why and keeps the destination', async () => {
@@ -148,7 +148,7 @@ test('"While using" permission gets a hint about "Always"', async () => {
 
 	await chooseTower();
 
-	expect(screen.getByText('Location is set to “While using”')).toBeOnTheScreen();
+	expect(screen.getByText('Allow location “Always”')).toBeOnTheScreen();
 });
 
 test.each([
@@ -163,5 +163,5 @@ test.each([
 	await renderStartTrip(options);
 
 	expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
-	expect(screen.queryByLabelText('Destination')).toBeNull();
+	expect(screen.queryByLabelText('Search destinations')).toBeNull();
 });

@@ -53,11 +53,13 @@ function PinFace({ friend, otherCount, isSelected, isFaded }) {
 			<View
 				className={cn(
 					'rounded-full border-[3px] bg-background',
-					isSelected ? 'border-tint' : 'border-white',
-					isFaded && 'opacity-50',
+					isFaded ? 'border-border' : 'border-white',
+					isSelected && 'border-tint',
 				)}
 			>
-				<Avatar person={friend} size={FACE_SIZE - 6} />
+				<View className={cn(isFaded && 'opacity-50')}>
+					<Avatar person={friend} size={FACE_SIZE - 6} />
+				</View>
 			</View>
 			{otherCount > 0 && (
 				<View className="absolute right-0 top-0 rounded-full bg-foreground px-1.5 py-0.5">

@@ -23,13 +23,15 @@ function useStableCamera(camera) {
 
 /**
  * The pins and trips of the user and of `friends`, who all have a location. The camera follows
- * `focus` until the user moves the map, and again once `focus` is a new object.
+ * `focus` until the user moves the map, and again once `focus` is a new object. It fits its
+ * subject into `fitHeight` of the map's `size`.
  */
 export function FriendsMap({
 	friends,
 	focus,
 	selectedId,
 	size,
+	fitHeight,
 	insetTop,
 	insetBottom,
 	onFocusChange,
@@ -38,8 +40,7 @@ export function FriendsMap({
 	const user = { location: useOwnPosition(), trip: useActiveTrip() };
 	const [gesture, setGesture] = useState(null);
 
-	const visibleSize = { width: size.width, height: size.height - insetTop - insetBottom };
-	const scene = { friends, user, size: visibleSize };
+	const scene = { friends, user, size: { width: size.width, height: fitHeight } };
 	const gestureCamera = gesture?.focus === focus ? gesture.camera : null;
 	const followedCamera = useStableCamera(gestureCamera ? null : getFocusCamera(focus, scene));
 	const camera = gestureCamera ?? followedCamera;

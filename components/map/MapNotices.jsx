@@ -23,7 +23,7 @@ function LocationBanner() {
 			icon={MapPinOff}
 			color="tint"
 			title={isGranted ? 'Precise location is off' : 'Location is off'}
-			message="You’re not on your map."
+			message="Showing friends only."
 			action={{ label: 'Turn on', onPress: () => enableLocation().catch(showErrorToast) }}
 			className={BANNER_CLASS_NAME}
 		/>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { TRAVEL_MODES } from './travelModes';
-import { TripTimeLeft } from './TripTimeLeft';
+import { TripHeadline } from './TripHeadline';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -41,15 +41,12 @@ export function FriendTripCard({ friend, onPress = showOnMap }) {
 		<Card className="gap-2" onPress={() => onPress(friend)}>
 			<View className="flex-row items-center gap-3">
 				<Avatar person={friend} size={40} />
-				<View className="flex-1 gap-0.5">
-					<Text variant="heading" numberOfLines={2} className="text-left">
-						{`${friend.displayName} is ${TRAVEL_PHRASES[trip.mode]}`}
-					</Text>
-					<Text variant="caption" numberOfLines={2}>
-						{`to ${trip.destName}`}
-					</Text>
-				</View>
-				<TripTimeLeft trip={trip} now={now} variant="value" />
+				<TripHeadline
+					trip={trip}
+					now={now}
+					title={`${friend.displayName} is ${TRAVEL_PHRASES[trip.mode]}`}
+					subtitle={`to ${trip.destName}`}
+				/>
 			</View>
 			<TripProgressBar trip={trip} />
 			<Text variant="caption">

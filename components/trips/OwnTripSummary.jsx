@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { TRAVEL_MODES } from './travelModes';
-import { TripTimeLeft } from './TripTimeLeft';
+import { TripHeadline } from './TripHeadline';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Dialog } from '@/components/ui/Dialog';
@@ -33,21 +33,19 @@ export function OwnTripSummary({ trip }) {
 		<View className="gap-2">
 			<View className="flex-row items-center gap-2.5">
 				<IconTile icon={TRAVEL_MODES[trip.mode].icon} size={36} />
-				<View className="flex-1">
-					<Text numberOfLines={1} className="font-semibold">
-						{`To ${trip.destName}`}
-					</Text>
-					<Text variant="caption" numberOfLines={2} className="text-left">
-						{formatFollowers(followerNames)}
-					</Text>
-					{silence && (
-						<Text variant="caption" className="font-semibold text-warning">
-							{silence}
-						</Text>
-					)}
-				</View>
-				<TripTimeLeft trip={trip} now={now} variant="heading" />
+				<TripHeadline
+					trip={trip}
+					now={now}
+					title={`To ${trip.destName}`}
+					subtitle={formatFollowers(followerNames)}
+					isCompact
+				/>
 			</View>
+			{silence && (
+				<Text variant="caption" className="font-semibold text-warning">
+					{silence}
+				</Text>
+			)}
 			<View className="flex-row gap-2.5">
 				<Button
 					variant="secondary"

@@ -7,16 +7,21 @@ import { useNow } from '@/hooks/useNow';
 import { cn } from '@/lib/cn';
 import { formatSilence, formatTimeLeft, needsAttention } from '@/lib/trips';
 
-/** A pill such as "Union Station · 12 min". A long destination gives way to the time. */
+/** A pill such as "Union Station · 12 min". A long destination is truncated, the time never. */
 export function TripBadge({ trip }) {
 	const now = useNow();
 	const isWarning = needsAttention(trip, now);
+	const silence = formatSilence(trip, now);
 	const textClassName = cn('font-semibold', isWarning ? 'text-warning' : 'text-tint');
 	return (
-		<View className="max-w-full flex-row items-center gap-1.5 rounded-full bg-background px-2.5 py-1.5">
-			<Icon icon={TRAVEL_MODES[trip.mode].icon} color={isWarning ? 'warning' : 'tint'} size={13} />
-			<View className="shrink flex-row">
-				<Text variant="caption" numberOfLines={1} className={cn('shrink', textClassName)}>
+		<View className="max-w-full rounded-card bg-background px-2.5 py-1.5">
+			<View className="flex-row items-center">
+				<Icon
+					icon={TRAVEL_MODES[trip.mode].icon}
+					color={isWarning ? 'warning' : 'tint'}
+					size={13}
+				/>
+				<Text variant="caption" numberOfLines={1} className={cn('shrink pl-1.5', textClassName)}>
 					{trip.destName}
 				</Text>
 				<Text
@@ -24,9 +29,14 @@ export function TripBadge({ trip }) {
 					maxFontSizeMultiplier={1.3}
 					className={cn('shrink-0', textClassName)}
 				>
-					{` · ${formatSilence(trip, now) ?? formatTimeLeft(trip, now)}`}
+					{` · ${formatTimeLeft(trip, now)}`}
 				</Text>
 			</View>
+			{silence && (
+				<Text variant="caption" className="pl-[19px] text-warning">
+					{silence}
+				</Text>
+			)}
 		</View>
 	);
 }

@@ -24,7 +24,7 @@ async function openLocatedPhone(openPhone, member, path) {
 
 async function startTripFromMap(page) {
 	await page.getByRole('button', { name: 'Share a trip' }).click();
-	await page.getByLabel('Destination', { exact: true }).fill('distil');
+	await page.getByLabel('Search destinations').fill('distil');
 	await page.getByRole('button', { name: DISTILLERY.name }).click();
 	await page.getByRole('button', { name: 'Allow trips for Maya' }).click();
 	await page.getByRole('button', { name: 'Start · about 33 min' }).click();
@@ -199,6 +199,19 @@ test('a dragged map stays put until "Show my location" is pressed', async ({
 
 	await page.getByRole('button', { name: 'Show my location' }).click();
 	await expect.poll(getDotX).toBeCloseTo(initialX, 0);
+});
+
+test('the friends sheet can be dragged up', async ({ members, openPhone }) => {
+	const page = await openLocatedPhone(openPhone, await members.create('Alex'), '/map');
+	const sheetTitle = page.getByRole('button', { name: 'Friends', exact: true });
+	await expect(page.getByLabel('Your location')).toBeVisible();
+
+	await sheetTitle.hover({ position: { x: 150, y: 10 } });
+	await page.mouse.down();
+	await page.mouse.move(166, 150, { steps: 10 });
+	await page.mouse.up();
+
+	await expect(sheetTitle).toHaveAttribute('aria-expanded', 'true');
 });
 
 test('a trip can go to a dropped pin', async ({ members, openPhone }) => {

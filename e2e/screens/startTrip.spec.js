@@ -9,13 +9,13 @@ async function openStartTrip(openPhone, member, permission = 'always') {
 }
 
 async function chooseUnionStation(page) {
-	await page.getByLabel('Destination', { exact: true }).fill('union');
+	await page.getByLabel('Search destinations').fill('union');
 	await page.getByRole('button', { name: 'Union Station Toronto' }).click();
 }
 
 test('start trip, step by step', async ({ members, openPhone }) => {
 	const page = await openStartTrip(openPhone, await members.seed());
-	const searchField = page.getByLabel('Destination', { exact: true });
+	const searchField = page.getByLabel('Search destinations');
 	await expect(page.getByText('Nearest places')).toBeVisible();
 	await captureScreen(page, 'start-trip-suggestions');
 

@@ -38,6 +38,7 @@ export default function MapScreen() {
 				focus={focus}
 				selectedId={selectedId}
 				size={size}
+				fitHeight={size.height - insetTop - snapHeights[RESTING_SNAP_INDEX]}
 				insetTop={insetTop}
 				insetBottom={snapHeights[snapIndex]}
 				onFocusChange={changeFocus}

@@ -12,10 +12,10 @@ export function BackgroundLocationHint() {
 		<Banner
 			icon={Navigation}
 			color="tint"
-			title="Location is set to “While using”"
-			message="With “Always”, friends hear that you arrived even if Nearbeat gets closed."
+			title="Allow location “Always”"
+			message="Friends then hear that you arrived, even if the app closes."
 			action={{
-				label: 'Change',
+				label: 'Allow',
 				onPress: () => location.requestPermission('always').catch(showErrorToast),
 			}}
 		/>

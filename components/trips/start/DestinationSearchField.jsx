@@ -12,7 +12,7 @@ export function DestinationSearchField({ value, onChangeText }) {
 		<View className="flex-row items-center gap-2.5 rounded-card bg-card pl-3.5">
 			<Icon icon={Search} color="muted" size={18} />
 			<TextInput
-				aria-label="Destination"
+				aria-label="Search destinations"
 				placeholder="Where are you going?"
 				value={value}
 				onChangeText={onChangeText}
@@ -21,7 +21,7 @@ export function DestinationSearchField({ value, onChangeText }) {
 				keyboardAppearance={scheme}
 				maxFontSizeMultiplier={2}
 				placeholderTextColor={colors.muted}
-				className="min-h-[48px] min-w-0 flex-1 font-normal text-[17px] text-foreground outline-none"
+				className="min-h-[48px] min-w-0 flex-1 font-normal text-[17px] text-foreground outline-none placeholder:text-muted"
 			/>
 			{value !== '' && (
 				<IconButton

@@ -37,7 +37,7 @@ function FollowerRow({ friend, isChosen, onChange }) {
 			{...rowProps}
 			role="checkbox"
 			aria-checked={isChosen}
-			description={isUsuallyApproximate && 'Sees your precise location during this trip'}
+			description={isUsuallyApproximate && 'Precise, not approximate, on this trip'}
 			trailing={
 				<Icon
 					icon={isChosen ? CircleCheck : Circle}

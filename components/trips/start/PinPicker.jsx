@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { useZodForm } from '@/hooks/useZodForm';
-import { isSavedDestination, SAVED_DESTINATION_NAMES } from '@/lib/destinations';
+import { SAVED_DESTINATION_NAMES } from '@/lib/destinations';
 import { STREET_ZOOM, WORLD_CAMERA } from '@/lib/mapCamera';
 import { isBlank } from '@/lib/text';
 import { pinFormSchema } from '@/schemas/pin';
@@ -32,7 +32,7 @@ function PinPickerHeader({ title, onCancel }) {
 }
 
 /** Chooses a destination of `kind` ("pin", "home" or "work") on a map, starting at `destination`. */
-export function PinPicker({ kind, destination, onChoose, onCancel }) {
+export function PinPicker({ kind, initialName, destination, onChoose, onCancel }) {
 	const position = useOwnPosition();
 	const savedName = SAVED_DESTINATION_NAMES[kind];
 	const [pin, setPin] = useState(destination ?? (savedName ? position : null));
@@ -40,8 +40,7 @@ export function PinPicker({ kind, destination, onChoose, onCancel }) {
 		const center = destination ?? position;
 		return center ? { center, zoom: STREET_ZOOM } : WORLD_CAMERA;
 	});
-	const initialName = destination && !isSavedDestination(destination) ? destination.name : '';
-	const { control, handleSubmit } = useZodForm(pinFormSchema, { name: initialName });
+	const { control, handleSubmit } = useZodForm(pinFormSchema, { name: savedName ?? initialName });
 
 	useEffect(() => {
 		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -52,8 +51,7 @@ export function PinPicker({ kind, destination, onChoose, onCancel }) {
 	}, [onCancel]);
 
 	const submitPin = handleSubmit(({ name }) => {
-		const pinName = isBlank(name) ? DEFAULT_PIN_NAME : name;
-		onChoose({ kind, name: savedName ?? pinName, lat: pin.lat, lng: pin.lng });
+		onChoose({ kind, name: isBlank(name) ? DEFAULT_PIN_NAME : name, lat: pin.lat, lng: pin.lng });
 	});
 
 	const footer = (

@@ -21,7 +21,7 @@ export function StartTripFooter({ destination, mode, hasFollowers, startTrip, on
 		? ERROR_MESSAGES.destination_too_close
 		: startTrip.error && getErrorMessage(startTrip.error);
 	const note = hasFollowers
-		? 'Followers see exactly where you are until you arrive or end it.'
+		? 'Followers see your precise location until the trip ends.'
 		: 'Choose at least one friend to follow your trip.';
 
 	return (

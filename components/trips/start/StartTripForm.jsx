@@ -15,6 +15,7 @@ import { TRAVEL_MODES } from '@/components/trips/travelModes';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/hooks/useAccount';
 import { isSavedDestination } from '@/lib/destinations';
+import { showToast } from '@/lib/toast';
 
 const MODE_OPTIONS = Object.entries(TRAVEL_MODES).map(([value, mode]) => ({ value, ...mode }));
 
@@ -45,7 +46,10 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 	}
 
 	function choosePin(pin) {
-		if (isSavedDestination(pin)) trips.store.setState({ [pin.kind]: pin });
+		if (isSavedDestination(pin)) {
+			trips.store.setState({ [pin.kind]: pin });
+			showToast(`${pin.name} saved`);
+		}
 		chooseDestination(pin);
 	}
 
@@ -58,6 +62,7 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 		return (
 			<PinPicker
 				kind={pinKind}
+				initialName={destination && isSavedDestination(destination) ? '' : searchText}
 				destination={destination}
 				onChoose={choosePin}
 				onCancel={() => setPinKind(null)}
@@ -92,13 +97,13 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 						value={mode}
 						onChange={setMode}
 					/>
+					<BackgroundLocationHint />
 					<FollowerPicker
 						friends={friends}
 						followerIds={followerIds}
 						firstId={friendId}
 						setChosenIds={setChosenIds}
 					/>
-					<BackgroundLocationHint />
 				</>
 			) : (
 				<DestinationResults
