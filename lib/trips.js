@@ -3,6 +3,9 @@
 import { formatClockTime } from './time';
 import { MINUTE_MS } from '@/constants/time';
 
+/** The server refuses a destination within this distance, and counts it as an arrival. */
+export const ARRIVAL_RADIUS_M = 100;
+
 // The server refreshes an ETA every 5 minutes, so a trip that is on time can pass it by that much.
 const LATE_THRESHOLD_MS = 5 * MINUTE_MS;
 // A phone on a trip uploads every 5 minutes, so this is two missed uploads.

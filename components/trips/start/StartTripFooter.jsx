@@ -5,8 +5,8 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { cn } from '@/lib/cn';
 import { getErrorMessage } from '@/lib/errors';
-import { isAtDestination } from '@/lib/locationRules';
-import { formatTravelTime } from '@/lib/trips';
+import { getDistanceM } from '@/lib/geo';
+import { ARRIVAL_RADIUS_M, formatTravelTime } from '@/lib/trips';
 import { useTravelTimes } from '@/queries/trips';
 
 /** The Start button with the estimate, under what it will do or why it cannot. */
@@ -15,8 +15,7 @@ export function StartTripFooter({ destination, mode, hasFollowers, startTrip, on
 	const isOffline = useIsOffline();
 	const durationMs = useTravelTimes(position, destination).data?.[mode];
 
-	const isTooClose =
-		position && isAtDestination(position, { destLat: destination.lat, destLng: destination.lng });
+	const isTooClose = position && getDistanceM(position, destination) <= ARRIVAL_RADIUS_M;
 	const errorMessage = isTooClose
 		? ERROR_MESSAGES.destination_too_close
 		: startTrip.error && getErrorMessage(startTrip.error);
