@@ -17,11 +17,11 @@ export function PersonSummary({
 		<View className="flex-row items-center gap-3">
 			<Avatar person={person} />
 			<View className="flex-1 gap-0.5">
-				<Text variant="heading" numberOfLines={1} className="text-left">
+				<Text variant="heading" numberOfLines={1}>
 					{name}
 				</Text>
 				{status && (
-					<Text numberOfLines={1} className="text-left text-muted">
+					<Text numberOfLines={1} className="text-muted">
 						{formatStatus(status)}
 					</Text>
 				)}

@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { cn } from '@/lib/cn';
 
-const textVariants = cva('font-normal text-foreground', {
+const textVariants = cva('text-left font-normal text-foreground', {
 	variants: {
 		variant: {
 			display: 'font-bold text-display',

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from nearbeat.clock import HOUR_MS, MINUTE_MS, SECOND_MS
+from nearbeat.clock import HOUR_MS, MINUTE_MS, SECOND_MS, get_current_time
 from nearbeat.models.locations import LocationPoint, Route
 from nearbeat.models.trips import Trip
 from nearbeat.services import route_history
