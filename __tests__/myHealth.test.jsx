@@ -31,7 +31,7 @@ test.each([
 	expect(await screen.findByText(/isn’t allowed to read it, or .* nothing recent/)).toBeVisible();
 });
 
-test('the tile of a type that is off opens the health data settings', async () => {
+test('the tile of a type without a reading opens the health data settings', async () => {
 	await renderMyHealth();
 	const push = jest.spyOn(router, 'push').mockImplementation();
 

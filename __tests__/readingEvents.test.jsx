@@ -2,10 +2,10 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import * as personSummary from '@/components/circle/PersonSummary';
 import { HOUR_MS } from '@/constants/time';
-import { buildFriend, NOTHING_SHARED } from '@/jest/builders';
+import { buildFriend, buildProfile, NOTHING_SHARED, USER_ID } from '@/jest/builders';
 import { buildHistory, buildPoint, buildReading, TODAY } from '@/jest/readingBuilders';
 import { renderApp } from '@/jest/renderApp';
-import { renderFriendPage } from '@/jest/renderFriendPage';
+import { answerHistory, renderFriendPage } from '@/jest/renderFriendPage';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -134,6 +134,28 @@ test('a cached 90-day chart is deleted when the window shrinks', async () => {
 	app.server.routes['GET /circle'] = { friends: [{ ...app.friend, historyDays: 7 }] };
 
 	await app.server.emitEvent('friend:changed', { friendId: app.friend.id });
+
+	await screen.findByLabelText(/7-day range/);
+	expect(await readStoredCache(app)).not.toContain('quarter');
+});
+
+test('the own 90-day chart is deleted when Plus ends', async () => {
+	const app = await renderApp({
+		path: '/health',
+		profile: { plan: 'plus' },
+		routes: {
+			[`GET /users/${USER_ID}/readings/latest`]: {
+				today: TODAY,
+				readings: [buildReading('hr', 66)],
+			},
+			[`GET /users/${USER_ID}/history`]: answerHistory,
+		},
+	});
+	await userEvent.press(await screen.findByRole('radio', { name: '90 days' }));
+	await screen.findByLabelText(/90-day range/);
+	app.server.routes['GET /me'] = buildProfile({ plan: 'free' });
+
+	await app.server.emitEvent('profile:changed', {});
 
 	await screen.findByLabelText(/7-day range/);
 	expect(await readStoredCache(app)).not.toContain('quarter');

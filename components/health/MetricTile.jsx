@@ -9,7 +9,7 @@ import { describeMeasurement, formatValueParts } from '@/lib/readingText';
 /** Half of a row in the grid of readings, or a whole row when it is alone in it. */
 export function Tile({ metric, children, ...props }) {
 	return (
-		<Card className="grow basis-2/5 gap-1" {...props}>
+		<Card className="grow basis-2/5 gap-1 pr-2" {...props}>
 			{metric && <MetricTitle metric={metric} isShort />}
 			{children}
 		</Card>
@@ -26,7 +26,7 @@ export function MetricTile({ metric, measurement, onPress }) {
 			accessibilityHint="Shows its chart"
 			onPress={onPress}
 		>
-			<MetricValue parts={parts} variant="value" isStale={isStale} />
+			<MetricValue parts={parts} variant="subtitle" isStale={isStale} />
 			<Text variant="caption">{caption.replace(' · ', '\n')}</Text>
 		</Tile>
 	);

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import { useStore } from 'zustand';
 
 import { MetricGrid } from './MetricGrid';
 import { METRIC_LABELS } from './metricLabels';
@@ -9,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { METRICS } from '@/constants/metrics';
-import { useAccount } from '@/hooks/useAccount';
 import { findMeasurements, getOwnHistoryDays } from '@/lib/readings';
 import { useProfile } from '@/queries/profile';
 
@@ -22,18 +20,11 @@ const NOT_SHARED_CAUSES =
 export function OwnReadings({ latest, scrollRef }) {
 	const router = useRouter();
 	const profile = useProfile();
-	const { health } = useAccount();
-	const enabledMetrics = useStore(health.store, (state) => state.enabledMetrics);
 	const measurements = findMeasurements(latest, METRICS);
 	const emptyCount = METRICS.filter((metric) => !measurements[metric]).length;
-
-	/** A type that is off is turned on in the app; the permission for one that is on, in the system. */
-	function openSettings(isEnabled) {
-		return isEnabled ? health.openSettings() : router.push('/health-data');
-	}
+	const openSettings = () => router.push('/health-data');
 
 	if (emptyCount === METRICS.length) {
-		const isEnabled = enabledMetrics.length > 0;
 		return (
 			<Card className="p-0">
 				<EmptyState
@@ -41,10 +32,7 @@ export function OwnReadings({ latest, scrollRef }) {
 					iconColor="heart"
 					title={NOT_SHARED_TITLE}
 					message={NOT_SHARED_CAUSES}
-					action={{
-						label: isEnabled ? 'Open settings' : 'Choose health data',
-						onPress: () => openSettings(isEnabled),
-					}}
+					action={{ label: 'Open settings', onPress: openSettings }}
 				/>
 			</Card>
 		);
@@ -61,7 +49,7 @@ export function OwnReadings({ latest, scrollRef }) {
 					<Tile
 						metric={metric}
 						aria-label={`${METRIC_LABELS[metric].title}, ${NOT_SHARED_TITLE}, Open settings`}
-						onPress={() => openSettings(enabledMetrics.includes(metric))}
+						onPress={openSettings}
 					>
 						<Text variant="caption">{NOT_SHARED_TITLE}</Text>
 						<Text variant="caption" className="font-semibold text-tint">

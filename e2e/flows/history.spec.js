@@ -58,3 +58,17 @@ test('dragging across a chart selects the day under the finger', async ({ member
 
 	await expect(chart).toHaveAttribute('aria-valuenow', '0');
 });
+
+test('pressing a tile scrolls its chart into view on a small phone', async ({
+	members,
+	openPhone,
+}) => {
+	const viewer = await members.seed();
+	const friend = await members.loadSeeded('Maya');
+	const page = await openPhone(viewer, { path: `/friends/${friend.id}` });
+	await page.setViewportSize({ width: 320, height: 480 });
+
+	await page.getByRole('button', { name: /^Blood pressure,/ }).click();
+
+	await expect(page.getByText('7-day average', { exact: true })).toBeInViewport();
+});

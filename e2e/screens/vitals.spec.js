@@ -97,7 +97,7 @@ test('my health with readings', async ({ members, openPhone }) => {
 	await showChart(page, 'Heart rate', '7 days');
 	await captureScreen(page, 'health-full');
 
-	await page.getByText(/^Missing something/).scrollIntoViewIfNeeded();
+	await page.getByText(/^Missing something/).evaluate((note) => note.scrollIntoView());
 	await captureScreen(page, 'health-not-shared');
 
 	await page.callFake('network.setHasNetwork', false);

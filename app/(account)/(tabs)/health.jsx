@@ -10,17 +10,18 @@ import { Screen } from '@/components/ui/Screen';
 import { WatchSyncChip } from '@/components/watch/WatchSyncChip';
 import { useAccount } from '@/hooks/useAccount';
 import { useLatestReadings, useRefreshReadings } from '@/queries/readings';
+import { invalidateRouteList } from '@/queries/routes';
 
 export default function HealthScreen() {
-	const { userId, wake } = useAccount();
+	const { health, queryClient, userId } = useAccount();
 	const query = useLatestReadings(userId);
 	const refreshReadings = useRefreshReadings(userId);
 	const scrollRef = useRef(null);
 
-	// A wake-up imports new samples, whose events then update the screen.
+	// An import can take minutes, so it is not awaited: its events update the screen.
 	function handleRefresh() {
-		wake();
-		return refreshReadings();
+		health.importChanges();
+		return Promise.all([refreshReadings(), invalidateRouteList(queryClient)]);
 	}
 
 	return (
