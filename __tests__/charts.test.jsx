@@ -30,7 +30,7 @@ async function fireGesture(testId, events) {
 	act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
-const tapChart = (x) => fireGesture('chart-tap', [{ x }]);
+const tapChart = (x) => fireGesture('chart-tap', [{ state: State.ACTIVE, x }]);
 
 function selectRange(name) {
 	return userEvent.press(screen.getByRole('radio', { name }));
