@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import { openLiveAccount } from './openLiveAccount';
 import { deleteAccountData } from '@/stores/accountStorage';
+import { clearWidgets } from '@/sync/widgetSync';
 
 /**
  * Opens and closes the account as the session changes. In `store`, `account` is undefined until
@@ -30,6 +31,7 @@ export function createAccountSwitcher({ adapters, connection, session, sendReque
 		const { tokens } = session.store.getState();
 		if (!tokens) {
 			await deleteAccountData(adapters.storage);
+			await clearWidgets(adapters.widgets).catch(console.error);
 			return null;
 		}
 		const credentials = session.createCredentials();

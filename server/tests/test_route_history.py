@@ -52,7 +52,7 @@ def test_recording_is_off_by_default(friend):
 def test_recording_setting_is_saved(recorder):
     assert recorder.get("/me/location-settings").json == {
         "isRecordingRoutes": True,
-        "recordingSince": get_current_time(),
+        "recordingSince": get_current_time() - 48 * HOUR_MS,
     }
 
 
