@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildFriend } from '@/jest/builders';
@@ -107,6 +107,22 @@ test('a tap that launches the app opens the chat', async () => {
 	await relaunch({ beforeLaunch: ({ push }) => push.tapNotification(notification.id) });
 
 	expect(await screen.findByLabelText('Nudge Maya')).toBeOnTheScreen();
+});
+
+test('onboarding requests the permission and moves on', async () => {
+	const { fakes } = await renderPhone({
+		profile: { isOnboarded: false },
+		beforeLaunch: ({ push }) => push.setPermission('undetermined'),
+	});
+	for (const stepNumber of [1, 2, 3]) {
+		await screen.findByLabelText(`Step ${stepNumber} of 5`);
+		fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+	}
+
+	fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+
+	await screen.findByLabelText('Step 5 of 5');
+	expect(await fakes.push.getPermission()).toBe('granted');
 });
 
 describe('a presented notification is dismissed', () => {
