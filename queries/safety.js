@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { removeCachedFriend } from './circle';
 import { refetchFriendRequests } from './friendRequests';
@@ -41,13 +42,26 @@ export function useUnblockPerson() {
 	});
 }
 
-/** A report that fails, for example over the rate limit, blocks nobody: use `useBlockPerson`. */
+/** `isBlocked` tells whether the person has been blocked, which can succeed without the report. */
 export function useCreateReport() {
 	const { api, queryClient } = useAccount();
-	return useMutation({
+	const [isBlocked, setIsBlocked] = useState(false);
+
+	function markBlocked(userId) {
+		setIsBlocked(true);
+		return removeBlockedPerson(queryClient, userId);
+	}
+
+	const createReport = useMutation({
 		mutationFn: (report) => api.createReport(report),
-		onSuccess: (_, { shouldBlock, targetId }) =>
-			shouldBlock && removeBlockedPerson(queryClient, targetId),
+		onSuccess: (_, { shouldBlock, targetId }) => shouldBlock && markBlocked(targetId),
+		// A failed report, for example one over the rate limit, has blocked nobody.
+		async onError(error, { shouldBlock, targetId }) {
+			if (!shouldBlock) return;
+			const [block] = await Promise.allSettled([api.blockPerson(targetId)]);
+			if (block.status === 'fulfilled') await markBlocked(targetId);
+		},
 		meta: { isErrorInline: true },
 	});
+	return { createReport, isBlocked };
 }

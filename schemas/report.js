@@ -1,0 +1,10 @@
+import * as z from 'zod/mini';
+
+import { createTextSchema } from './text';
+
+export const reportFormSchema = z.object({
+	reason: z.enum(['spam', 'harassment', 'impersonation', 'other'], 'Choose a reason.'),
+	note: createTextSchema({ maxCount: 1000 }),
+	messageIds: z.array(z.string()),
+	shouldBlock: z.boolean(),
+});
