@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { buildFriend, USER_ID } from '@/jest/builders';
 import { createErrorResponse } from '@/jest/fakeServer';
+import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
 import { applyPolicyChange } from '@/lib/sharing';
 
@@ -29,7 +30,6 @@ async function openSharing(friendFields, options) {
 }
 
 const getSwitch = (name) => screen.getByRole('switch', { name });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('one tap turns a type on without an end time', async () => {
 	const { listChanges } = await openSharing();
@@ -46,10 +46,10 @@ test('the card shows the heart rate that the friend sees', async () => {
 	expect(await screen.findByLabelText('66 bpm · 5 min ago')).toBeOnTheScreen();
 });
 
-test('the card shows nothing while sharing is paused', async () => {
-	await openSharing({ policy: { heartRate: true } }, { profile: { isSharingPaused: true } });
+test('the card hides a shared type while sharing is paused', async () => {
+	await openSharing({ policy: { location: true } }, { profile: { isSharingPaused: true } });
 
-	expect(screen.getByText('No health data or location')).toBeOnTheScreen();
+	expect(screen.getByText('No location')).toBeOnTheScreen();
 });
 
 test('the card keeps showing a type until the server has turned it off', async () => {
@@ -59,7 +59,7 @@ test('the card keeps showing a type until the server has turned it off', async (
 	fireEvent.press(getSwitch('Location'));
 
 	await screen.findByText('Not saved yet');
-	expect(screen.getByText('Where you are')).toBeOnTheScreen();
+	expect(screen.getByText('Precise location')).toBeOnTheScreen();
 });
 
 test('a change that the server fails to save is marked', async () => {

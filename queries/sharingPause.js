@@ -1,6 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
-import { PROFILE_KEY } from './profile';
+import { PROFILE_KEY, useProfile } from './profile';
 import { rethrowExtensionError } from './sharing';
 import { ACTIVE_TRIP_KEY, finishTrip } from './trips';
 import { useAccount } from '@/hooks/useAccount';
@@ -13,6 +13,12 @@ const isPauseItem = ({ kind }) => kind === 'pause';
 
 export function useIsPauseQueued() {
 	return useOutboxItems(isPauseItem).length > 0;
+}
+
+/** Tells whether friends have lost access, which they keep while the pause is queued. */
+export function useIsPausedOnServer() {
+	const isQueued = useIsPauseQueued();
+	return useProfile().isSharingPaused && !isQueued;
 }
 
 /** Marks the cached profile as paused while a pause is queued, whatever the server last said. */

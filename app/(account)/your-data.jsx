@@ -45,7 +45,7 @@ export default function YourDataScreen() {
 			</Section>
 			<Section
 				title="Delete"
-				note="Your account, friends and chats stay. Readings and routes are also deleted by themselves after 90 days."
+				note="Your account, friends and chats stay. We never keep readings or routes for more than 90 days."
 			>
 				<List>
 					<DeleteHistoryRow

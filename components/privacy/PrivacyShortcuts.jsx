@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { ActionTile } from '@/components/friend/ActionTile';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { formatInviteCode } from '@/lib/invite';
 import { showToast } from '@/lib/toast';
 import { useProfile, useRegenerateInviteCode } from '@/queries/profile';
 
@@ -20,7 +21,7 @@ export function PrivacyShortcuts() {
 
 	function replaceCode() {
 		regenerateCode.mutate(undefined, {
-			onSuccess: (profile) => showToast(`Your new code is ${profile.inviteCode}`),
+			onSuccess: (profile) => showToast(`Your new code is ${formatInviteCode(profile.inviteCode)}`),
 			onSettled: closeDialog,
 		});
 	}
@@ -41,7 +42,7 @@ export function PrivacyShortcuts() {
 				isOpen={isConfirming}
 				onClose={closeDialog}
 				title="Get a new invite code?"
-				message={`${inviteCode} and the links you’ve sent will stop working. Your friends stay in your circle.`}
+				message={`${formatInviteCode(inviteCode)} and the links you’ve sent will stop working. Your friends stay in your circle.`}
 				confirmLabel="Replace my code"
 				isLoading={regenerateCode.isPending}
 				onConfirm={replaceCode}

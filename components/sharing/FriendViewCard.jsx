@@ -1,4 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { View } from 'react-native';
 
 import { SHARING_LABELS } from './sharingLabels';
@@ -6,64 +5,67 @@ import { PersonSummary } from '@/components/circle/PersonSummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
 import { useProfile } from '@/queries/profile';
 import { useLatestReadings } from '@/queries/readings';
-import { useIsPauseQueued } from '@/queries/sharingPause';
+import { useIsPausedOnServer } from '@/queries/sharingPause';
 import { useOwnStatus } from '@/queries/status';
 import { useActiveTrip } from '@/queries/trips';
 
-function DetailLine({ icon, iconColor, text }) {
+function DetailLabel({ type, isShared = true, text }) {
+	const { icon, iconColor } = SHARING_LABELS[type];
 	return (
-		<View className="flex-row items-center gap-1.5 pl-[60px]">
-			<Icon icon={icon} color={iconColor} size={14} />
-			<Text variant="caption" className="flex-1">
+		<View className="max-w-full flex-row items-center gap-1.5">
+			<Icon icon={icon} color={isShared ? iconColor : 'muted'} size={14} />
+			<Text variant="caption" className={cn('shrink', isShared && 'text-foreground')}>
 				{text}
 			</Text>
 		</View>
 	);
 }
 
-/** Lists what is visible besides the card's own values, as `[type, text]`. */
-function listDetails(shared, followedTrip, hasReadings) {
-	const isApproximate = shared.isLocationApproximate && !followedTrip;
-	return [
-		shared.heartRate && !hasReadings && ['heartRate', 'Your latest heart rate'],
-		shared.vitals && ['vitals', 'Your latest vitals'],
-		(shared.location || followedTrip) && [
-			'location',
-			isApproximate ? 'Your area, about 2 km wide' : 'Where you are',
-		],
-		followedTrip && ['trips', `Your trip to ${followedTrip.destName}`],
-	].filter(Boolean);
+function describeLocation({ location, isLocationApproximate }, isFollowingTrip) {
+	if (!location && !isFollowingTrip) return 'No location';
+	return isLocationApproximate && !isFollowingTrip ? 'Approximate area' : 'Precise location';
 }
 
-/** The user as `friend` sees them. It follows the server, so it ignores changes still unsent. */
+/**
+ * The user as `friend` sees them. It follows the server, so it ignores changes still unsent.
+ * Vitals and location always have a label, so that a response does not move the switches below.
+ */
 export function FriendViewCard({ friend }) {
 	const profile = useProfile();
 	const status = useOwnStatus();
-	const readings = useLatestReadings(profile.id).data?.readings;
+	const { data: latest, isError } = useLatestReadings(profile.id);
 	const trip = useActiveTrip();
-	const isPauseQueued = useIsPauseQueued();
-
-	const shared = profile.isSharingPaused && !isPauseQueued ? {} : friend.policy;
-	const followedTrip = shared.trips && trip?.followerIds.includes(friend.id) ? trip : undefined;
-	const details = listDetails(shared, followedTrip, Boolean(readings));
+	const shared = useIsPausedOnServer() ? {} : friend.policy;
+	const isFollowingTrip = Boolean(shared.trips && trip?.followerIds.includes(friend.id));
 
 	return (
-		<Card className="gap-1.5">
+		<Card className="gap-3 pb-2.5">
 			<PersonSummary
 				person={profile}
 				name="You"
 				status={status}
-				isHeartRateShared={shared.heartRate && Boolean(readings)}
-				heartRate={readings?.find(({ type }) => type === 'hr')}
+				isHeartRateShared={shared.heartRate && Boolean(latest)}
+				heartRate={latest?.readings.find(({ type }) => type === 'hr')}
 			/>
-			{details.map(([type, text]) => (
-				<DetailLine key={type} {...SHARING_LABELS[type]} text={text} />
-			))}
-			{!shared.heartRate && details.length === 0 && (
-				<DetailLine icon={EyeOff} iconColor="muted" text="No health data or location" />
-			)}
+			<View className="flex-row flex-wrap gap-x-4 gap-y-1.5 border-t border-border pt-2.5">
+				{shared.heartRate && !latest && isError && (
+					<DetailLabel type="heartRate" text="Latest heart rate" />
+				)}
+				<DetailLabel
+					type="vitals"
+					isShared={Boolean(shared.vitals)}
+					text={shared.vitals ? 'Latest vitals' : 'No vitals'}
+				/>
+				<DetailLabel
+					type="location"
+					isShared={shared.location || isFollowingTrip}
+					text={describeLocation(shared, isFollowingTrip)}
+				/>
+				{isFollowingTrip && <DetailLabel type="trips" text={`Trip to ${trip.destName}`} />}
+			</View>
 		</Card>
 	);
 }

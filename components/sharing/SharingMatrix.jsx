@@ -10,6 +10,7 @@ import { SHARING_TYPES } from '@/constants/sharing';
 import { useProfile } from '@/queries/profile';
 
 const getFriendId = (friend) => friend.id;
+const nameCollator = new Intl.Collator();
 
 function ColumnTitles() {
 	return (
@@ -33,9 +34,13 @@ function ColumnTitles() {
 /** A scrolling list of every friend against every sharing type, below `header`. */
 export function SharingMatrix({ friends, header, onRefresh }) {
 	const { isSharingPaused } = useProfile();
+	// In the Circle's order, a friend who starts a trip would move the rows under the user's finger.
+	const sortedFriends = [...friends].sort((first, second) =>
+		nameCollator.compare(first.displayName, second.displayName),
+	);
 	return (
 		<FlashList
-			data={friends}
+			data={sortedFriends}
 			keyExtractor={getFriendId}
 			renderItem={({ item, index }) => (
 				<SharingMatrixRow friend={item} isLast={index === friends.length - 1} />

@@ -72,7 +72,8 @@ export const SharingMatrixRow = memo(function SharingMatrixRow({ friend, isLast 
 						<Text numberOfLines={2} className="text-left font-medium">
 							{friend.displayName}
 						</Text>
-						{policy.location && policy.isLocationApproximate && (
+						{isUnsaved && <UnsavedNote />}
+						{!isUnsaved && policy.location && policy.isLocationApproximate && (
 							<Text variant="caption" numberOfLines={1}>
 								Approximate
 							</Text>
@@ -90,7 +91,6 @@ export const SharingMatrixRow = memo(function SharingMatrixRow({ friend, isLast 
 					/>
 				))}
 			</View>
-			{isUnsaved && <UnsavedNote className="px-3.5 pb-2.5" />}
 		</View>
 	);
 });
