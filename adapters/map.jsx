@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import GoogleMap, {
 	Circle,
 	Marker as GoogleMarker,
@@ -133,7 +133,8 @@ function Marker({ position, anchorY = 0.5, appearanceKey, label, zIndex, onPress
 			zIndex={zIndex}
 			onPress={onPress}
 		>
-			{children}
+			{/* The marker takes its size from one native child, which view flattening would remove. */}
+			<View collapsable={false}>{children}</View>
 		</GoogleMarker>
 	);
 }

@@ -20,7 +20,7 @@ export function TripHeadline({ trip, now, title, subtitle, isCompact = false }) 
 				<Text
 					variant={isLate || isCompact ? 'body' : 'value'}
 					maxFontSizeMultiplier={1.4}
-					className={cn('font-bold', isLate ? 'text-warning' : 'text-tint')}
+					className={cn('shrink-0 font-bold', isLate ? 'text-warning' : 'text-tint')}
 				>
 					{formatTimeLeft(trip, now)}
 				</Text>
