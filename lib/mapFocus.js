@@ -10,7 +10,7 @@ import { getDestination } from './trips';
 
 const FIT_MARGIN = 64;
 const NEARBY_RADIUS_M = 50_000;
-const CLUSTER_RADIUS = 48;
+const CLUSTER_RADIUS = 60;
 
 /** Returns the opposite corners of the disc of an approximate `location`, else `location` itself. */
 function listExtent(location) {

@@ -28,6 +28,7 @@ function useStableCamera(camera) {
  */
 export function FriendsMap({
 	friends,
+	hasPins,
 	focus,
 	selectedId,
 	size,
@@ -44,7 +45,7 @@ export function FriendsMap({
 	const gestureCamera = gesture?.focus === focus ? gesture.camera : null;
 	const followedCamera = useStableCamera(gestureCamera ? null : getFocusCamera(focus, scene));
 	const camera = gestureCamera ?? followedCamera;
-	const clusters = clusterFriends(friends, { camera, size, selectedId });
+	const clusters = hasPins ? clusterFriends(friends, { camera, size, selectedId }) : [];
 
 	/** Zooms in on a cluster. If that would not separate it, selects one of `members`. */
 	function focusCluster(members) {

@@ -7,7 +7,7 @@ import { useViewSize } from '@/hooks/useViewSize';
 import { cn } from '@/lib/cn';
 import { fitCamera } from '@/lib/mapCamera';
 
-const FIT_MARGIN = 40;
+const FIT_MARGIN = 32;
 
 /**
  * Fills its parent with a map that fits the travelled `points`, drawn solid. A dashed line leads

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,9 @@ export default function MapScreen() {
 	const [snapIndex, setSnapIndex] = useState(RESTING_SNAP_INDEX);
 	const [focus, setFocus] = useMapFocus();
 
+	// Pins and sheet mount after the first paint, in a render that React can interrupt.
+	const isPainted = useDeferredValue(true, false);
+
 	const locatedFriends = query.data?.filter(({ location }) => location) ?? [];
 	const selectedId = focus.friendIds?.length === 1 ? focus.friendIds[0] : undefined;
 	const insetTop = safeAreaTop + noticesHeight;
@@ -35,6 +38,7 @@ export default function MapScreen() {
 		<View className="flex-1 overflow-hidden bg-background" onLayout={handleLayout}>
 			<FriendsMap
 				friends={locatedFriends}
+				hasPins={isPainted}
 				focus={focus}
 				selectedId={selectedId}
 				size={size}
@@ -55,14 +59,16 @@ export default function MapScreen() {
 				hasFriends={locatedFriends.length > 0}
 				onFocusChange={changeFocus}
 			/>
-			<FriendsSheet
-				query={query}
-				selectedId={selectedId}
-				snapHeights={snapHeights}
-				snapIndex={snapIndex}
-				onSnap={setSnapIndex}
-				onFocusChange={changeFocus}
-			/>
+			{isPainted && (
+				<FriendsSheet
+					query={query}
+					selectedId={selectedId}
+					snapHeights={snapHeights}
+					snapIndex={snapIndex}
+					onSnap={setSnapIndex}
+					onFocusChange={changeFocus}
+				/>
+			)}
 		</View>
 	);
 }

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RouteMap } from '@/components/map/RouteMap';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,8 +10,10 @@ import { useOwnPosition } from '@/hooks/useOwnPosition';
 export function DestinationPreview({ destination, onMovePin }) {
 	const position = useOwnPosition();
 	const points = useMemo(() => (position ? [position] : []), [position]);
+	// A small phone keeps room for the followers below.
+	const height = useWindowDimensions().height / 5;
 	return (
-		<View className="h-[170px] overflow-hidden rounded-card">
+		<View className="overflow-hidden rounded-card" style={{ height }}>
 			<RouteMap points={points} destination={destination} isInteractive={false} />
 			<IconButton
 				icon={Pencil}

@@ -21,7 +21,7 @@ export function DestinationSearchField({ value, onChangeText }) {
 				keyboardAppearance={scheme}
 				maxFontSizeMultiplier={2}
 				placeholderTextColor={colors.muted}
-				className="min-h-[48px] min-w-0 flex-1 font-normal text-[17px] text-foreground outline-none placeholder:text-muted"
+				className="min-h-[48px] min-w-0 flex-1 font-normal text-[17px] text-foreground outline-none"
 			/>
 			{value !== '' && (
 				<IconButton

@@ -12,7 +12,7 @@ function Shortcut({ kind, label, accessibilityLabel = label, onPress }) {
 		<Pressable
 			role="button"
 			aria-label={accessibilityLabel}
-			className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-card px-3 active:opacity-70"
+			className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full bg-card px-2 active:opacity-70"
 			onPress={onPress}
 		>
 			<Icon icon={DESTINATION_ICONS[kind]} size={15} />
