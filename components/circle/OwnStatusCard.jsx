@@ -10,6 +10,7 @@ import { formatStatus } from '@/lib/status';
 import { formatCount } from '@/lib/text';
 import { useCircle } from '@/queries/circle';
 import { useProfile } from '@/queries/profile';
+import { useIsPausedOnServer } from '@/queries/sharingPause';
 import { useOwnStatus } from '@/queries/status';
 
 function countHeartRateViewers(friends) {
@@ -19,10 +20,10 @@ function countHeartRateViewers(friends) {
 export function OwnStatusCard() {
 	const router = useRouter();
 	const profile = useProfile();
+	const isPaused = useIsPausedOnServer();
 	const status = useOwnStatus();
 	const { data: viewerCount } = useCircle(countHeartRateViewers);
-	const viewers =
-		viewerCount && !profile.isSharingPaused ? formatCount(viewerCount, 'friend') : 'No one';
+	const viewers = viewerCount && !isPaused ? formatCount(viewerCount, 'friend') : 'No one';
 
 	return (
 		<Card
