@@ -13,7 +13,7 @@ export function TripHeadline({ trip, now, title, subtitle, isCompact = false }) 
 				<Text
 					variant={isCompact ? 'body' : 'heading'}
 					numberOfLines={isCompact ? 1 : 2}
-					className="flex-1 text-left font-semibold"
+					className="min-w-0 flex-1 text-left font-semibold"
 				>
 					{title}
 				</Text>

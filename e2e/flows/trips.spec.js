@@ -53,6 +53,9 @@ test('acceptance 08: a follower is told of the departure, sees the ETA, and is t
 		.toEqual(['Is on the way to Distillery District.']);
 	await expect(getPin(mayaPhone, 'Alex')).toHaveAccessibleName(/3\d min$/);
 	await expect(mayaPhone.getByText('Alex is walking')).toBeVisible();
+	const readTripWidget = () => mayaPhone.callFake('widgets.readText', 'Trip');
+	await expect.poll(readTripWidget).toMatch(/to Distillery District\nArrives about\n\d+:\d\d/);
+	await expect.poll(() => mayaPhone.callFake('widgets.listLiveTrips')).toHaveLength(1);
 
 	await clock.advance(MINUTE_MS);
 	await alexPhone.callFake('location.moveTo', { ...DISTILLERY, lat: DISTILLERY.lat + 0.0005 });
@@ -60,6 +63,8 @@ test('acceptance 08: a follower is told of the departure, sees the ETA, and is t
 	await expect
 		.poll(() => listNotificationBodies(mayaPhone))
 		.toContain('Arrived at Distillery District.');
+	await expect.poll(readTripWidget).toContain('No trip to follow');
+	await expect.poll(() => mayaPhone.callFake('widgets.listLiveTrips')).toEqual([]);
 	await expect(getTripBar(alexPhone)).toBeHidden();
 	const { routes } = await alex.sendRequest('GET', '/me/routes');
 	expect(routes[0].trip.state).toBe('arrived');
