@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
+import { waitUntilSent } from '@/sync/sharingChanges';
 
 export const LOCATION_SETTINGS_KEY = ['locationSettings'];
 
@@ -30,9 +31,8 @@ export function useSetRouteRecording() {
 		scope: { id: 'locationSettings' },
 		async mutationFn(isRecordingRoutes) {
 			if (!isRecordingRoutes) return outbox.enqueue('locationSettings', { isRecordingRoutes });
-			await outbox.flush();
-			await sendLocationSettings(account, { isRecordingRoutes });
-			return outbox.discard(({ kind }) => kind === 'locationSettings');
+			await waitUntilSent(outbox, 'locationSettings');
+			return sendLocationSettings(account, { isRecordingRoutes });
 		},
 	});
 }
