@@ -1,5 +1,5 @@
 import { getLocationDemand } from '@/lib/locationRules';
-import { CIRCLE_KEY, getCachedFriends, updateCachedFriend } from '@/queries/circle';
+import { CIRCLE_KEY, getCachedFriends, refetchCircle, updateCachedFriend } from '@/queries/circle';
 import {
 	buildLocationSettingsQuery,
 	LOCATION_SETTINGS_KEY,
@@ -18,6 +18,15 @@ function applyLocationUpdate(queryClient, { friendId, location }) {
 	updateCachedFriend(queryClient, friendId, (friend) =>
 		location?.recordedAt < friend.location?.recordedAt ? {} : { location },
 	);
+}
+
+/** Resuming changes the `locationEnabledAt` of every policy. */
+function refetchCircleOnResume(queryClient) {
+	let wasPaused = queryClient.getQueryData(PROFILE_KEY)?.isSharingPaused;
+	return subscribeToQueryData(queryClient, PROFILE_KEY, ({ isSharingPaused }) => {
+		if (wasPaused && !isSharingPaused) refetchCircle(queryClient);
+		wasPaused = isSharingPaused;
+	});
 }
 
 /** Moves friends' pins, tracks the phone's position, and uploads it while it is needed. */
@@ -48,6 +57,8 @@ export async function connectLocation(account) {
 		if (friendId === account.userId && trip.state !== 'active') invalidateRouteList(queryClient);
 	});
 
+	onClose(refetchCircleOnResume(queryClient));
+
 	const sync = await createLocationSync({
 		adapter: adapters.location,
 		outbox,
@@ -56,8 +67,9 @@ export async function connectLocation(account) {
 		wake: account.wake,
 	});
 
-	for (const key of DEMAND_QUERY_KEYS)
+	for (const key of DEMAND_QUERY_KEYS) {
 		onClose(subscribeToQueryData(queryClient, key, sync.reconcile));
+	}
 	onClose(outbox.store.subscribe(sync.reconcile));
 	onClose(adapters.location.subscribe(sync.refresh));
 	onClose(sync.close);

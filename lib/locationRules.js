@@ -45,8 +45,8 @@ export function isUploadDue(point, lastUpload, trip) {
 
 /**
  * Returns what the phone's location is needed for at `now`: `viewers` (the friends who may see
- * it), the active `trip` or null, and `isRecording`. A restriction among the outbox's
- * `unsentItems` applies before the server knows of it.
+ * it), the active `trip` or null, and `isRecording` with `recordingSince`. A restriction among the
+ * outbox's `unsentItems` applies before the server knows of it.
  */
 export function getLocationDemand({ friends, profile, trip, settings, unsentItems, now }) {
 	const listPayloads = (kind) =>
@@ -65,6 +65,7 @@ export function getLocationDemand({ friends, profile, trip, settings, unsentItem
 		trip: isTripActive && !isPaused ? trip : null,
 		isRecording:
 			Boolean(settings?.isRecordingRoutes) && listPayloads('locationSettings').length === 0,
+		recordingSince: settings?.recordingSince,
 	};
 }
 

@@ -5,6 +5,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistance, getBounds, normalizeLongitude } from './geo';
 import { formatTravelTime } from './trips';
 
+const NO_BREAK_SPACE = '\u00A0';
 const TRIP_TITLES = { walk: 'Walk', drive: 'Drive', transit: 'Transit', cycle: 'Cycle' };
 
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'long' });
@@ -39,6 +40,14 @@ export function formatRouteDuration({ startedAt, endedAt }) {
 	return formatTravelTime(endedAt - startedAt);
 }
 
+/** Joins the non-empty `details` with dots, so that a line breaks only between two of them. */
+export function joinDetails(details) {
+	return details
+		.filter(Boolean)
+		.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
+		.join(' · ');
+}
+
 /** Returns "Today · 2.1 km · 26 min". */
 export function formatRouteSummary(route, now) {
 	const parts = [
@@ -46,7 +55,7 @@ export function formatRouteSummary(route, now) {
 		formatDistance(route.distanceM),
 		formatRouteDuration(route),
 	];
-	return parts.join(' · ');
+	return joinDetails(parts);
 }
 
 /** Scales `points` to `{ x, y }` in a square of `size` less `padding`, centred and with north up. */

@@ -5,10 +5,20 @@ const MAX_BATCH_SIZE = 1000;
 
 const isPinItem = ({ kind, payload }) => kind === 'locations' && !payload.isRoute;
 
-/** The server shows a viewer only points recorded since the policy allowed them, at that precision. */
-function listConsumerKeys({ viewers, isRecording }) {
-	const viewerKeys = viewers.map(({ id, policy }) => `${id}:${policy.updatedAt}`);
-	return isRecording ? [...viewerKeys, 'routes'] : viewerKeys;
+/**
+ * Returns each viewer and the route recording as `{ id, since }`. The server gives a consumer only
+ * points dated `since` or later, on its own clock.
+ */
+function listConsumers({ viewers, isRecording, recordingSince = 0 }) {
+	const consumers = viewers.map(({ id, policy: { updatedAt, locationEnabledAt = 0 } }) => ({
+		id,
+		since: Math.max(updatedAt, locationEnabledAt),
+	}));
+	return isRecording ? [...consumers, { id: 'routes', since: recordingSince }] : consumers;
+}
+
+function listConsumerKeys(demand) {
+	return listConsumers(demand).map(({ id, since }) => `${id}:${since}`);
 }
 
 /**
@@ -80,12 +90,12 @@ export async function createLocationUploader({ outbox, storage }) {
 		/** Uploads `point`, the current position, whether or not the phone has moved. */
 		async addFirstPoint(point, demand) {
 			// The system may answer with a fix from seconds ago, and the phone's clock may be behind
-			// the server's. Either would date the point before the policy, which hides it.
+			// the server's. Either would date the point before a consumer's `since`.
 			const recordedAt = Math.max(
 				point.recordedAt,
 				Date.now(),
 				(getLastUpload()?.recordedAt ?? 0) + 1,
-				...demand.viewers.map(({ policy }) => policy.updatedAt),
+				...listConsumers(demand).map(({ since }) => since),
 			);
 			await enqueuePoints([{ ...point, recordedAt }], demand);
 			await store.setState({ servedKeys: listConsumerKeys(demand) });

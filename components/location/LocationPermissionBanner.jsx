@@ -19,8 +19,8 @@ const NOTICES = {
 	},
 	foregroundOnly: {
 		color: 'muted',
-		title: 'Location',
-		message: 'updates only while Nearbeat is open.',
+		title: 'Limited location',
+		message: 'Yours updates only while Nearbeat is open.',
 		actionLabel: 'Change',
 		requestAccess: (location) => location.requestPermission('always'),
 	},

@@ -30,7 +30,7 @@ export function DeleteRouteButton({ route }) {
 			<ConfirmDialog
 				isOpen={isConfirming}
 				title="Delete this route?"
-				message="It’s removed from your history for good."
+				message="This can’t be undone."
 				confirmLabel="Delete"
 				isLoading={deleteRoute.isPending}
 				onConfirm={() =>

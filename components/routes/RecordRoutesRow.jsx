@@ -22,7 +22,7 @@ export function RecordRoutesRow() {
 		<SwitchRow
 			icon={Route}
 			title="Record my routes"
-			description={isUnsaved ? 'Not saved yet' : 'Saves where you go. Only you can see it.'}
+			description={isUnsaved ? 'Not saved yet' : 'Only you can see them'}
 			isOn={setRecording.isPending ? setRecording.variables : isRecording}
 			onChange={(isOn) =>
 				setRecording.mutate(isOn, isOn ? { onSuccess: requestFirstPermission } : {})

@@ -2,6 +2,7 @@ import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import { View } from 'react-native';
 
+import { MetricValue } from '@/components/health/MetricValue';
 import { RouteMap } from '@/components/map/RouteMap';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,7 +10,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatDistance } from '@/lib/geo';
-import { formatRouteDay, formatRouteDuration, formatRouteTitle } from '@/lib/routes';
+import { formatRouteDay, formatRouteDuration, formatRouteTitle, joinDetails } from '@/lib/routes';
 import { formatClockTime } from '@/lib/time';
 import { getDestination } from '@/lib/trips';
 
@@ -19,7 +20,12 @@ function RouteTimes({ route }) {
 	const now = useNow();
 	const times = `${formatClockTime(route.startedAt)} – ${formatClockTime(route.endedAt)}`;
 	const parts = [formatRouteDay(route, now), times, TRIP_OUTCOMES[route.trip?.state]];
-	return <Text className="text-muted">{parts.filter(Boolean).join(' · ')}</Text>;
+	return <Text className="text-muted">{joinDetails(parts)}</Text>;
+}
+
+/** Splits a text such as "1 h 5 min" into `{ number, unit }` pairs. */
+function splitIntoParts(text) {
+	return Array.from(text.matchAll(/([^ ]+) ([^ ]+)/g), ([, number, unit]) => ({ number, unit }));
 }
 
 function Statistic({ icon, label, value }) {
@@ -31,18 +37,7 @@ function Statistic({ icon, label, value }) {
 					{label}
 				</Text>
 			</View>
-			<Text variant="value">
-				{value.split(' ').map((part, index) => (
-					// Numbers and units alternate, as in "1 h 5 min".
-					<Text
-						key={index}
-						variant={index % 2 === 0 ? 'value' : 'caption'}
-						className="tracking-normal"
-					>
-						{index === 0 ? part : ` ${part}`}
-					</Text>
-				))}
-			</Text>
+			<MetricValue variant="value" parts={splitIntoParts(value)} />
 		</Card>
 	);
 }
@@ -58,7 +53,7 @@ export function RouteDetail({ route }) {
 				/>
 			</View>
 			<View className="gap-0.5 px-0.5 py-1.5">
-				<Text role="heading" variant="subtitle">
+				<Text role="heading" variant="subtitle" numberOfLines={3}>
 					{formatRouteTitle(route)}
 				</Text>
 				<RouteTimes route={route} />

@@ -41,7 +41,7 @@ function ListFooter({ query }) {
 	return (
 		<>
 			<Text variant="caption" className="pt-1.5 text-center">
-				Your last {historyDays} days. Only you can see your routes.
+				Your last {historyDays} days, visible only to you
 			</Text>
 			{historyDays < RETENTION_DAYS && (
 				<Button

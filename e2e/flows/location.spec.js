@@ -56,6 +56,22 @@ test('privacy: an approximate location gives a rounded distance until it is made
 	await expect(alexPhone.getByText('7.3 km away')).toBeVisible();
 });
 
+test('privacy: resuming shows the position of a phone that moved during the pause', async ({
+	members,
+	openPhone,
+}) => {
+	const alex = await members.create('Alex');
+	const maya = await members.createFriend(alex, 'Maya');
+	await maya.shareWith(alex, { location: true });
+	await maya.sendRequest('PUT', '/me/sharing-pause', { isPaused: true });
+	const alexPhone = await openLocatedPhone(openPhone, alex);
+	const mayaPhone = await openLocatedPhone(openPhone, maya, { kilometresNorth: 3.5 });
+
+	await mayaPhone.getByRole('button', { name: /Resume/ }).click();
+
+	await expect(alexPhone.getByText('3.5 km away')).toBeVisible();
+});
+
 test('privacy: no location is uploaded while nobody may see it', async ({ members, openPhone }) => {
 	const alex = await members.create('Alex');
 	const maya = await members.createFriend(alex, 'Maya');
@@ -93,7 +109,7 @@ test('a route recorded offline appears in My Health and can be deleted', async (
 	await page.getByRole('tab', { name: 'Circle' }).click();
 	await page.getByRole('tab', { name: 'My Health' }).click();
 
-	await page.getByRole('button', { name: /route .*1\.5 km/ }).click();
+	await page.getByRole('button', { name: /route .*1\.5\skm/ }).click();
 	await page.getByRole('button', { name: 'Delete route' }).click();
 	await page.getByRole('button', { name: 'Delete', exact: true }).click();
 

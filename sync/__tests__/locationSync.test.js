@@ -127,6 +127,15 @@ describe('a first point', () => {
 		expect(phone.requests).toMatchObject([{ points: [{ recordedAt: updatedAt }] }]);
 	});
 
+	test('is not dated before the start of recording when the phone clock is behind', async () => {
+		const phone = await startPhone();
+		const recordingSince = Date.now() + 3 * SECOND_MS;
+
+		await phone.setDemand({ isRecording: true, recordingSince });
+
+		expect(phone.requests).toMatchObject([{ points: [{ recordedAt: recordingSince }] }]);
+	});
+
 	test('is not uploaded if sharing stops before the fix arrives', async () => {
 		const phone = await startPhone();
 		phone.adapter.getCurrentPosition = () =>
