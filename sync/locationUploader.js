@@ -10,9 +10,9 @@ const isPinItem = ({ kind, payload }) => kind === 'locations' && !payload.isRout
  * points dated `since` or later, on its own clock.
  */
 function listConsumers({ viewers, isRecording, recordingSince = 0 }) {
-	const consumers = viewers.map(({ id, policy: { updatedAt, locationEnabledAt = 0 } }) => ({
+	const consumers = viewers.map(({ id, policy }) => ({
 		id,
-		since: Math.max(updatedAt, locationEnabledAt),
+		since: Math.max(policy.updatedAt, policy.locationEnabledAt),
 	}));
 	return isRecording ? [...consumers, { id: 'routes', since: recordingSince }] : consumers;
 }

@@ -31,7 +31,7 @@ const PAGES = {
 				icon: Route,
 				iconColor: 'success',
 				title: 'Trips',
-				description: 'Let a friend follow you home',
+				description: 'Show friends you’re on your way',
 			},
 			PRIVACY_ROW,
 		],

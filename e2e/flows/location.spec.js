@@ -115,3 +115,31 @@ test('a route recorded offline appears in My Health and can be deleted', async (
 
 	await expect(page.getByText('No routes in the last 7 days')).toBeVisible();
 });
+
+test('the developer panel plays the active trip until it arrives', async ({
+	members,
+	openPhone,
+}) => {
+	const alex = await members.create('Alex');
+	const maya = await members.createFriend(alex, 'Maya');
+	await alex.shareWith(maya, { trips: true });
+	const destination = getPositionNorth(2);
+	await alex.sendRequest('POST', '/trips', {
+		id: crypto.randomUUID(),
+		destName: 'Home',
+		destLat: destination.lat,
+		destLng: destination.lng,
+		mode: 'walk',
+		followerIds: [maya.id],
+		position: { ...getPositionNorth(0), accuracyM: 10 },
+	});
+	const page = await openLocatedPhone(openPhone, alex, { hasPanel: true });
+	await page.getByRole('button', { name: 'Developer panel' }).click();
+	await expect(page.getByText('background updates: trip')).toBeVisible();
+
+	await page.getByRole('button', { name: 'Play the trip' }).click();
+
+	await expect(page.getByText('background updates: off')).toBeVisible({ timeout: 60_000 });
+	const { routes } = await alex.sendRequest('GET', '/me/routes');
+	expect(routes).toMatchObject([{ trip: { state: 'arrived' } }]);
+});

@@ -22,14 +22,9 @@ test('distances and the permission banner', async ({ members, openPhone }) => {
 
 test('the location step of onboarding', async ({ members, openPhone }) => {
 	const alex = await members.create('Alex');
-	const page = await openPhone(alex, {
-		beforeLoad: (newPage) =>
-			newPage.route('**/api/me', async (route) => {
-				const profile = await (await route.fetch()).json();
-				await route.fulfill({ json: { ...profile, isOnboarded: false } });
-			}),
-	});
-	await page.getByRole('button', { name: 'Continue' }).click();
+	await alex.sendRequest('PATCH', '/me', { isOnboarded: false });
+	const page = await openPhone(alex);
+	await page.getByRole('button', { name: 'Not now' }).click();
 	await expect(page.getByLabel('Step 2 of 5')).toBeVisible();
 	await page.getByRole('button', { name: 'Not now' }).click();
 	await expect(page.getByText('See who’s nearby')).toBeVisible();
