@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@/constants/time';
 import { HOME_POSITION } from '@/dev/fakes/location';
 import { buildFriend } from '@/jest/builders';
 import { renderApp } from '@/jest/renderApp';
+import { buildTrip } from '@/jest/tripBuilders';
 
 const ONE_MILE_NORTH = { ...HOME_POSITION, lat: HOME_POSITION.lat + 0.0145 };
 const TWO_MILES_NORTH = { ...HOME_POSITION, lat: HOME_POSITION.lat + 0.029 };
@@ -82,4 +83,19 @@ describe('while a friend may see the location', () => {
 
 		await waitFor(() => expect(getUpdateMode()).toBeNull());
 	});
+});
+
+test('ending a trip while offline stops the background updates at once', async () => {
+	const { fakes } = await renderApp({
+		routes: { 'GET /me/trip': { trip: buildTrip({ followerIds: [] }) } },
+		beforeLaunch: grantPermission,
+	});
+	const getUpdateMode = () => fakes.location.store.getState().updateMode;
+	await waitFor(() => expect(getUpdateMode()).toBe('trip'));
+	await act(() => fakes.network.setHasNetwork(false));
+
+	fireEvent.press(await screen.findByRole('button', { name: 'End trip' }));
+	fireEvent.press(await screen.findByRole('button', { name: 'Stop sharing' }));
+
+	await waitFor(() => expect(getUpdateMode()).toBeNull());
 });

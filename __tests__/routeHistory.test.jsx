@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/constants/time';
+import { buildProfile } from '@/jest/builders';
 import { createErrorResponse } from '@/jest/fakeServer';
 import { renderApp } from '@/jest/renderApp';
 
@@ -76,6 +77,17 @@ test('the end of the list loads the next page', async () => {
 	});
 
 	expect(await screen.findByText('Walk to the Market')).toBeOnTheScreen();
+});
+
+test('getting Plus extends the history', async () => {
+	const { server } = await renderApp({ path: '/routes' });
+	await screen.findByText('No routes in the last 7 days');
+	server.routes['GET /me'] = buildProfile({ plan: 'plus' });
+	server.routes['GET /me/routes'] = { routes: [], historyDays: 90 };
+
+	await server.emitEvent('profile:changed', {});
+
+	expect(await screen.findByText('No routes in the last 90 days')).toBeOnTheScreen();
 });
 
 test('turning recording on asks for the permission and uploads a first point', async () => {

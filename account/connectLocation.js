@@ -20,12 +20,13 @@ function applyLocationUpdate(queryClient, { friendId, location }) {
 	);
 }
 
-/** Resuming changes the `locationEnabledAt` of every policy. */
-function refetchCircleOnResume(queryClient) {
-	let wasPaused = queryClient.getQueryData(PROFILE_KEY)?.isSharingPaused;
-	return subscribeToQueryData(queryClient, PROFILE_KEY, ({ isSharingPaused }) => {
-		if (wasPaused && !isSharingPaused) refetchCircle(queryClient);
-		wasPaused = isSharingPaused;
+/** Resuming changes the `locationEnabledAt` of every policy, and the plan sets the history window. */
+function refetchOnProfileChange(queryClient) {
+	let previous = queryClient.getQueryData(PROFILE_KEY);
+	return subscribeToQueryData(queryClient, PROFILE_KEY, (profile) => {
+		if (previous?.isSharingPaused && !profile.isSharingPaused) refetchCircle(queryClient);
+		if (previous && previous.plan !== profile.plan) invalidateRouteList(queryClient);
+		previous = profile;
 	});
 }
 
@@ -57,7 +58,7 @@ export async function connectLocation(account) {
 		if (friendId === account.userId && trip.state !== 'active') invalidateRouteList(queryClient);
 	});
 
-	onClose(refetchCircleOnResume(queryClient));
+	onClose(refetchOnProfileChange(queryClient));
 
 	const sync = await createLocationSync({
 		adapter: adapters.location,
