@@ -72,7 +72,7 @@ export const SharingMatrixRow = memo(function SharingMatrixRow({ friend, isLast 
 						<Text numberOfLines={2} className="text-left font-medium">
 							{friend.displayName}
 						</Text>
-						{isUnsaved && <UnsavedNote />}
+						{isUnsaved && <UnsavedNote hasIcon={false} />}
 						{!isUnsaved && policy.location && policy.isLocationApproximate && (
 							<Text variant="caption" numberOfLines={1}>
 								Approximate

@@ -6,10 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 
 /** Marks a change that has not reached the server. */
-export function UnsavedNote({ className }) {
+export function UnsavedNote({ hasIcon = true, className }) {
 	return (
 		<View role="status" className={cn('flex-row items-center gap-1.5', className)}>
-			<Icon icon={CloudOff} color="warning" size={14} />
+			{hasIcon && <Icon icon={CloudOff} color="warning" size={14} />}
 			<Text variant="caption" className="shrink font-medium text-warning">
 				Not saved yet
 			</Text>
