@@ -38,6 +38,9 @@ export const ERROR_MESSAGES = {
 	receipt_invalid: 'We couldn’t confirm that purchase with the store.',
 	store_unavailable: 'We couldn’t reach the store. We’ll try again shortly.',
 	store_not_configured: 'Purchases aren’t available right now.',
+	billing_unavailable:
+		'We couldn’t reach the store. Check that you’re signed in to it and try again.',
+	purchase_failed: 'The purchase didn’t go through. Your plan hasn’t changed.',
 	account_required: 'This is sample data. Sign in to do that with your own friends.',
 };
 
