@@ -5,7 +5,8 @@ const PERMISSION_STEP_COUNT = 3;
 /** Presses the button called `name`. Of several it takes the last, which is that of a dialog. */
 export async function pressButton(name) {
 	const buttons = await screen.findAllByRole('button', { name });
-	await act(async () => fireEvent.press(buttons.at(-1)));
+	// Awaiting the handler's promise inside `act` would deadlock if it depends on a render.
+	await act(async () => void fireEvent.press(buttons.at(-1)));
 }
 
 export async function typeText(label, text) {

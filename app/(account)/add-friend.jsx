@@ -22,7 +22,7 @@ export default function AddFriendScreen() {
 		>
 			<IncomingRequests />
 			<InviteCodeForm key={code} linkedCode={code} />
-			<Section title="Your code" note="Anyone with your code can ask to join. You decide who does.">
+			<Section title="Your code" note="Anyone with it can ask to join. You decide.">
 				<InviteCodeCard />
 			</Section>
 			<QueryContent

@@ -44,7 +44,7 @@ export default function StatusScreen() {
 						control={control}
 						name="emoji"
 						label="Emoji"
-						className="px-0 text-center"
+						className="px-0 py-0 text-center text-[24px]"
 						autoCorrect={false}
 						selectTextOnFocus
 						onChangeText={(text) => setEmoji(findTypedEmoji(text, draft.emoji))}

@@ -25,7 +25,7 @@ export default function WelcomeScreen() {
 							icon={UserRoundPlus}
 							color="tint"
 							title="You’re invited"
-							message="Sign in to add your friend."
+							message="Sign in to accept."
 						/>
 					)}
 					<Button icon={Mail} label="Continue with email" onPress={() => router.push('/sign-in')} />

@@ -26,12 +26,12 @@ export function InviteCodeCard() {
 
 	return (
 		<Card className="gap-3 pt-2.5">
-			<View className="flex-row items-center pl-11">
+			<View className="flex-row items-center pl-1">
 				<Text
 					selectable
 					variant="value"
 					aria-label={`Your code: ${[...inviteCode].join(' ')}`}
-					className="flex-1 text-center tracking-[2px]"
+					className="flex-1 tracking-[2px]"
 				>
 					{formatInviteCode(inviteCode)}
 				</Text>

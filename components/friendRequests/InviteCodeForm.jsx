@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -15,6 +16,7 @@ export function InviteCodeForm({ linkedCode = '' }) {
 	const { control, handleSubmit, reset, setError } = useZodForm(inviteFormSchema, {
 		inviteCode: linkedCode,
 	});
+	const hasCode = useWatch({ control, name: 'inviteCode' }) !== '';
 	const sendRequest = useSendFriendRequest();
 
 	function onSuccess({ person, state }) {
@@ -47,7 +49,7 @@ export function InviteCodeForm({ linkedCode = '' }) {
 				onSubmitEditing={submitCode}
 			/>
 			<Button
-				variant={linkedCode ? 'primary' : 'secondary'}
+				variant={hasCode ? 'primary' : 'secondary'}
 				label="Send request"
 				isLoading={sendRequest.isPending}
 				onPress={submitCode}
