@@ -151,7 +151,12 @@ test.each([
 			{ type: 'bpDia', value: 80 },
 		],
 	],
-	['a session without stages as asleep', 'sleepMin', { ...INTERVAL, stages: [] }, [{ isAsleep: true }]],
+	[
+		'a session without stages as asleep',
+		'sleepMin',
+		{ ...INTERVAL, stages: [] },
+		[{ isAsleep: true }],
+	],
 	[
 		'awake stages as not asleep',
 		'sleepMin',

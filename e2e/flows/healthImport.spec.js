@@ -64,7 +64,10 @@ test('two people sign up, swap a code, and one sees the other’s heart rate', a
 	await expect(alexPhone.getByRole('img', { name: '72 bpm · 14 min ago' })).toBeVisible();
 });
 
-test('acceptance 05: turning off heart rate hides it within 10 s', async ({ members, openPhone }) => {
+test('acceptance 05: turning off heart rate hides it within 10 s', async ({
+	members,
+	openPhone,
+}) => {
 	const { alex, alexPhone, mayaPhone } = await openSharingPair(
 		{ members, openPhone },
 		{ heartRate: true },
@@ -79,7 +82,10 @@ test('acceptance 05: turning off heart rate hides it within 10 s', async ({ memb
 });
 
 test('acceptance 06: a reading measured 40 min ago says so', async ({ members, openPhone }) => {
-	const { alexPhone, mayaPhone } = await openSharingPair({ members, openPhone }, { heartRate: true });
+	const { alexPhone, mayaPhone } = await openSharingPair(
+		{ members, openPhone },
+		{ heartRate: true },
+	);
 
 	await addHeartRate(mayaPhone, 64, 40);
 
@@ -87,7 +93,10 @@ test('acceptance 06: a reading measured 40 min ago says so', async ({ members, o
 });
 
 test('acceptance 07: a relaunch imports without a new prompt', async ({ members, openPhone }) => {
-	const { alexPhone, mayaPhone } = await openSharingPair({ members, openPhone }, { heartRate: true });
+	const { alexPhone, mayaPhone } = await openSharingPair(
+		{ members, openPhone },
+		{ heartRate: true },
+	);
 	expect(await mayaPhone.callFake('health.getPromptCount')).toBe(1);
 
 	await mayaPhone.reload();
@@ -98,7 +107,10 @@ test('acceptance 07: a relaunch imports without a new prompt', async ({ members,
 });
 
 test('deleting a sample brings back the previous reading', async ({ members, openPhone }) => {
-	const { alexPhone, mayaPhone } = await openSharingPair({ members, openPhone }, { heartRate: true });
+	const { alexPhone, mayaPhone } = await openSharingPair(
+		{ members, openPhone },
+		{ heartRate: true },
+	);
 	await addHeartRate(mayaPhone, 64, 5);
 	const recordId = await addHeartRate(mayaPhone, 190);
 	await expect(alexPhone.getByRole('img', { name: '190 bpm' })).toBeVisible();
@@ -109,7 +121,10 @@ test('deleting a sample brings back the previous reading', async ({ members, ope
 });
 
 test('a sample from the watch reaches a friend', async ({ members, openPhone }) => {
-	const { alexPhone, mayaPhone } = await openSharingPair({ members, openPhone }, { heartRate: true });
+	const { alexPhone, mayaPhone } = await openSharingPair(
+		{ members, openPhone },
+		{ heartRate: true },
+	);
 
 	await mayaPhone.callFake('watch.deliverSamples', [{ value: 88, measuredAt: Date.now() }]);
 

@@ -2,7 +2,11 @@ import { computeSleepTotal, convertToReading, getDayRange } from '../healthSampl
 import { HOUR_MS } from '@/constants/time';
 
 function buildSleepSample(start, end, isAsleep = true) {
-	return { startedAt: Date.parse(`2027-${start}`), measuredAt: Date.parse(`2027-${end}`), isAsleep };
+	return {
+		startedAt: Date.parse(`2027-${start}`),
+		measuredAt: Date.parse(`2027-${end}`),
+		isAsleep,
+	};
 }
 
 describe('computeSleepTotal', () => {
