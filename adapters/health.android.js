@@ -182,10 +182,12 @@ export const health = {
 		};
 	},
 
-	async readStepCount(range) {
-		const timeRangeFilter = buildRangeFilter(range);
-		return (await aggregateRecord({ recordType: 'Steps', timeRangeFilter })).COUNT_TOTAL;
-	},
+	readStepCount: ({ startAt, endAt }) =>
+		readWithinAllowedHistory(startAt, async (allowedStartAt) => {
+			if (allowedStartAt >= endAt) return 0;
+			const timeRangeFilter = buildRangeFilter({ startAt: allowedStartAt, endAt });
+			return (await aggregateRecord({ recordType: 'Steps', timeRangeFilter })).COUNT_TOTAL;
+		}),
 
 	// Health Connect announces no changes. In the background, the periodic wake-up imports them.
 	async observeChanges(metrics, listener) {
