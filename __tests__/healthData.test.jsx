@@ -2,8 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { METRICS } from '@/constants/metrics';
 import { MINUTE_MS } from '@/constants/time';
+import { USER_ID } from '@/jest/builders';
 import { enableHealthImport, listUploadedReadings } from '@/jest/health';
 import { renderApp } from '@/jest/renderApp';
+import { getLocalDate } from '@/lib/healthSamples';
 
 const routes = { 'POST /readings': { rejected: [] } };
 
@@ -79,7 +81,7 @@ test('a metric shows the age of its newest sample', async () => {
 		await fakes.health.addSample({ metric: 'hr', value: 72, measuredAt });
 	});
 
-	expect(await screen.findByText('Last measured 40 min ago')).toBeOnTheScreen();
+	expect(await screen.findByText('Measured 40 min ago')).toBeOnTheScreen();
 });
 
 test('a denied metric says that it is not shared', async () => {
@@ -117,8 +119,13 @@ test('a failed import can be tried again', async () => {
 	await waitForUpload(server, { value: 72 });
 });
 
-test('My Health leads to Health data while nothing is turned on', async () => {
-	await renderApp({ path: '/health' });
+test('My Health offers to connect when its readings came from another phone', async () => {
+	const today = getLocalDate(Date.now());
+	const readings = [{ type: 'hr', value: 72, measuredAt: Date.now(), localDate: today }];
+	await renderApp({
+		path: '/health',
+		routes: { [`GET /users/${USER_ID}/readings/latest`]: { today, readings } },
+	});
 
 	await pressButton(/Connect health data/);
 

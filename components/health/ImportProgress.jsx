@@ -5,21 +5,24 @@ import { ImportStatus } from './ImportStatus';
 import { List, ListRow } from '@/components/ui/List';
 import { useAccount } from '@/hooks/useAccount';
 import { useHealthState } from '@/hooks/useHealthState';
+import { useLatestReadings } from '@/queries/readings';
 
 /** The status of the import, or an invitation to start it. Nothing while it is up to date. */
 export function ImportProgress() {
-	const { storeName } = useAccount().health;
+	const { userId } = useAccount();
 	const { availability, enabledMetrics } = useHealthState();
+	const hasReadings = useLatestReadings(userId).data?.readings.length > 0;
 
 	if (enabledMetrics.length > 0) return <ImportStatus />;
-	if (availability === 'unsupported') return null;
+	// Without readings, the empty state of My Health already invites the user.
+	if (availability === 'unsupported' || !hasReadings) return null;
 	return (
 		<List>
 			<ListRow
 				icon={HeartPulse}
 				iconColor="heart"
 				title="Connect health data"
-				description={`Choose what to read from ${storeName}`}
+				description="Keep your readings up to date"
 				onPress={() => router.push('/health-data')}
 			/>
 		</List>

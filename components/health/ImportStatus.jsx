@@ -33,9 +33,7 @@ function ProgressCard({ progress, isPaused }) {
 				/>
 			</View>
 			<Text variant="caption">
-				{isPaused
-					? 'It picks up again when you’re connected.'
-					: 'Your charts fill in as it goes. You can keep using Nearbeat.'}
+				{isPaused ? 'It picks up again when you’re connected.' : 'Your charts fill in as it goes.'}
 			</Text>
 		</Card>
 	);

@@ -10,7 +10,7 @@ import { useEnableMetrics } from '@/queries/healthAccess';
 function describeAccess(latestSampleTime, now) {
 	if (latestSampleTime === undefined) return 'On';
 	if (latestSampleTime === null) return 'Not shared from health data';
-	return `Last measured ${formatAge(latestSampleTime, now)}`;
+	return `Measured ${formatAge(latestSampleTime, now)}`;
 }
 
 function ImportSwitch({ metric }) {

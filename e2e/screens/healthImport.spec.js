@@ -36,7 +36,7 @@ test('health data', async ({ members, openPhone }) => {
 		await page.callFake('health.addSample', { metric, value, measuredAt });
 	}
 	await page.getByRole('switch', { name: 'Blood pressure' }).click();
-	await expect(page.getByText('Last measured 11 h ago')).toBeVisible();
+	await expect(page.getByText('Measured 11 h ago')).toBeVisible();
 	await captureScreen(page, 'health-data-full');
 
 	for (const [availability, text] of [
@@ -53,8 +53,6 @@ test('health data', async ({ members, openPhone }) => {
 test('my health during the first import', async ({ members, openPhone }) => {
 	const page = await openPhone(await members.create('Alex'), { path: '/health' });
 	await page.callFake('health.generateHistory', 25_000);
-	await expect(page.getByText('Connect health data')).toBeVisible();
-	await captureScreen(page, 'import-not-started');
 
 	let uploadCount = 0;
 	await page.route('**/api/readings', async (route) => {
@@ -62,7 +60,7 @@ test('my health during the first import', async ({ members, openPhone }) => {
 		// Later uploads stay pending, which keeps the import under way.
 		if (uploadCount === 1) await route.continue();
 	});
-	await page.getByText('Connect health data').click();
+	await page.getByRole('button', { name: 'Choose health data' }).click();
 	await page.getByRole('button', { name: 'Turn on all' }).click();
 	await page.getByRole('button', { name: 'Back' }).click();
 	await expect(page.getByRole('progressbar', { name: 'Importing your history' })).toBeVisible();
@@ -73,8 +71,11 @@ test('my health during the first import', async ({ members, openPhone }) => {
 	await captureScreen(page, 'import-paused');
 });
 
-test('my health with a watch, and after a failed import', async ({ members, openPhone }) => {
-	const page = await openPhone(await members.seed());
+test('my health with earlier readings', async ({ members, openPhone }) => {
+	const page = await openPhone(await members.seed(), { path: '/health' });
+	await expect(page.getByText('Connect health data')).toBeVisible();
+	await captureScreen(page, 'import-not-started');
+
 	await connectHealth(page);
 	await page.goto('/health');
 	await expect(page.getByRole('slider')).toBeVisible();
