@@ -60,7 +60,7 @@ test('my health during the first import', async ({ members, openPhone }) => {
 		// Later uploads stay pending, which keeps the import under way.
 		if (uploadCount === 1) await route.continue();
 	});
-	await page.getByRole('button', { name: 'Choose health data' }).click();
+	await page.getByRole('button', { name: 'Open settings' }).click();
 	await page.getByRole('button', { name: 'Turn on all' }).click();
 	await page.getByRole('button', { name: 'Back' }).click();
 	await expect(page.getByRole('progressbar', { name: 'Importing your history' })).toBeVisible();
