@@ -1,12 +1,13 @@
 import { createStore } from 'zustand';
 
 import { openLiveAccount } from './openLiveAccount';
+import { openPreviewAccount } from './openPreviewAccount';
 import { deleteAccountData } from '@/stores/accountStorage';
 import { clearWidgets } from '@/sync/widgetSync';
 
 /**
  * Opens and closes the account as the session changes. In `store`, `account` is undefined until
- * the keychain has been read, and null when signed out.
+ * the keychain has been read, and null when signed out, unless Preview mode is open.
  */
 export function createAccountSwitcher({ adapters, connection, session, sendRequest }) {
 	const store = createStore(() => ({ account: undefined }));
@@ -44,6 +45,11 @@ export function createAccountSwitcher({ adapters, connection, session, sendReque
 		});
 	}
 
+	/** A later sign-in queues its own switch, so Preview mode never coexists with a session. */
+	async function switchIfSignedOut(openAccount) {
+		if (!session.store.getState().tokens) await switchAccount(openAccount);
+	}
+
 	session.store.subscribe(({ tokens }, previous) => {
 		const isRefresh = tokens && previous.tokens;
 		if (!isRefresh) switchAccount(openSessionAccount);
@@ -51,11 +57,14 @@ export function createAccountSwitcher({ adapters, connection, session, sendReque
 
 	return {
 		store,
-		/** Resolves to the open account, or null. It rejects while the keychain is locked. */
+		openPreview: () => switchIfSignedOut(() => openPreviewAccount(adapters)),
+		exitPreview: () => switchIfSignedOut(() => null),
+		/** Resolves to the signed-in account, or null. It rejects while the keychain is locked. */
 		async loadAccount() {
 			if (session.store.getState().tokens === undefined) await session.restoreTokens();
 			await lastSwitch;
-			return store.getState().account;
+			const { account } = store.getState();
+			return account?.isPreview ? null : account;
 		},
 	};
 }

@@ -9,3 +9,7 @@ export function showToast(text) {
 export function showErrorToast(error) {
 	Toast.show({ type: 'error', text1: getErrorMessage(error) });
 }
+
+export function hideToast() {
+	Toast.hide();
+}

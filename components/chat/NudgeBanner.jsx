@@ -11,11 +11,11 @@ import Animated, {
 	withSequence,
 	withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { useOverlayTop } from '@/components/ui/SampleDataBanner';
 import { Text } from '@/components/ui/Text';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { SECOND_MS } from '@/constants/time';
@@ -71,7 +71,7 @@ function HeartbeatValue({ measurement: { value, measuredAt } }) {
 }
 
 function NudgeCard({ friendId, onClose }) {
-	const { top } = useSafeAreaInsets();
+	const top = useOverlayTop();
 	const friend = useFriend(friendId).data;
 	const heartRate = friend?.heartRate;
 	const title = friend && `${friend.displayName} ${heartRate ? 'sent a heartbeat' : 'nudged you'}`;

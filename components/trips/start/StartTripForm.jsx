@@ -14,6 +14,7 @@ import { StartTripSheet } from './StartTripGate';
 import { TRAVEL_MODES } from '@/components/trips/travelModes';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/hooks/useAccount';
+import { useAccountAction } from '@/hooks/usePreview';
 import { isSavedDestination } from '@/lib/destinations';
 import { showToast } from '@/lib/toast';
 
@@ -45,11 +46,13 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 		setPinKind(null);
 	}
 
+	const saveDestination = useAccountAction((pin) => {
+		trips.store.setState({ [pin.kind]: pin });
+		showToast(`${pin.name} saved`);
+	});
+
 	function choosePin(pin) {
-		if (isSavedDestination(pin)) {
-			trips.store.setState({ [pin.kind]: pin });
-			showToast(`${pin.name} saved`);
-		}
+		if (isSavedDestination(pin)) saveDestination(pin);
 		chooseDestination(pin);
 	}
 
