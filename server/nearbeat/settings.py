@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from pydantic import Field, FilePath
+from pydantic import Field, FilePath, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -38,3 +38,20 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = 0
     sign_in_limit_per_ip: str = "60/hour"
     socket_async_mode: Literal["gevent", "threading"] = "gevent"
+
+
+class SettingsError(Exception):
+    pass
+
+
+def load_settings() -> Settings:
+    """Read the environment. The error names each unusable variable, but not its value."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [
+            f"{str(detail['loc'][0]).upper()} "
+            + ("is not set" if detail["type"] == "missing" else f"is invalid ({detail['msg']})")
+            for detail in error.errors()
+        ]
+        raise SettingsError(f"Nearbeat cannot start: {'; '.join(problems)}.") from None

@@ -2,7 +2,12 @@
 
 from nearbeat.app import create_app
 from nearbeat.gateways.production import build_gateways
-from nearbeat.settings import Settings
+from nearbeat.logs import configure_logging, register_request_log
+from nearbeat.settings import load_settings
 
-settings = Settings()
-app = create_app(settings, build_gateways(settings))
+settings = load_settings()
+gateways = build_gateways(settings)
+# The JSON log omits exception messages, which an invalid setting needs.
+configure_logging()
+app = create_app(settings, gateways)
+register_request_log(app)

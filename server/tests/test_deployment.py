@@ -56,13 +56,18 @@ def test_production_imports_no_development_module():
 
 
 @pytest.mark.parametrize(
-    ("name", "value"), [("SECRET_KEY", ""), ("SECRET_KEY", "short"), ("DATABASE_URL", "")]
+    ("name", "value", "problem"),
+    [
+        ("SECRET_KEY", "", "is not set."),
+        ("SECRET_KEY", "short", "is invalid (String should have at least 32 characters)."),
+        ("DATABASE_URL", "", "is not set."),
+    ],
 )
-def test_production_refuses_to_start_without_a_secret(name, value):
+def test_production_refuses_to_start_without_a_secret(name, value, problem):
     result = import_production_app(**{name: value})
 
     assert result.returncode != 0
-    assert f"validation error for Settings\n{name.lower()}" in result.stderr
+    assert result.stderr.endswith(f"Nearbeat cannot start: {name} {problem}\n")
 
 
 def test_health_check_needs_no_token(client):

@@ -51,6 +51,8 @@ def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
 
 
 def handle_api_error(error: ApiError) -> ErrorResult:
+    if error.status_code >= 500:
+        logger.error("A request failed with %s", error.code, exc_info=error)
     return build_response(error.status_code, error.code, error.message)
 
 

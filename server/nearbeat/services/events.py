@@ -4,7 +4,9 @@ import logging
 from collections.abc import Callable, Collection
 from uuid import UUID
 
-from sqlalchemy import event
+from flask import has_app_context
+from sqlalchemy import Engine, event
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import Session
 
 from nearbeat.extensions import db
@@ -37,3 +39,10 @@ def run_callbacks(session: Session) -> None:
 @event.listens_for(db.session, "after_rollback")
 def discard_callbacks(session: Session) -> None:
     session.info.pop(CALLBACKS_KEY, None)
+
+
+@event.listens_for(Engine, "handle_error")
+def report_uncertain_commit(context: ExceptionContext) -> None:
+    """A commit whose connection broke may have succeeded, although its callbacks never run."""
+    if context.is_disconnect and has_app_context() and db.session.info.get(CALLBACKS_KEY):
+        realtime.report_lost_events()
