@@ -7,7 +7,9 @@ export function showToast(text) {
 }
 
 export function showErrorToast(error) {
-	Toast.show({ type: 'error', text1: getErrorMessage(error) });
+	// In Preview mode a refusal is an explanation, not a failure.
+	const type = error.code === 'account_required' ? 'info' : 'error';
+	Toast.show({ type, text1: getErrorMessage(error) });
 }
 
 export function hideToast() {

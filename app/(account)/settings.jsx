@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 
+import { ExitPreviewSection } from '@/components/preview/ExitPreviewSection';
 import { RecordRoutesRow } from '@/components/routes/RecordRoutesRow';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
@@ -11,11 +12,13 @@ import { Header } from '@/components/ui/Header';
 import { List, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useIsPreview } from '@/hooks/usePreview';
 import { useProfile } from '@/queries/profile';
 
 export default function SettingsScreen() {
 	const router = useRouter();
 	const { email } = useProfile();
+	const isPreview = useIsPreview();
 	return (
 		<Screen header={<Header title="Settings" />}>
 			<PermissionsSection />
@@ -34,12 +37,16 @@ export default function SettingsScreen() {
 				<ThemePicker />
 			</Section>
 			<AboutSection />
-			<Section title="Account" note={`Signed in as ${email}`}>
-				<List>
-					<SignOutRow />
-					<DeleteAccountRow />
-				</List>
-			</Section>
+			{isPreview ? (
+				<ExitPreviewSection />
+			) : (
+				<Section title="Account" note={`Signed in as ${email}`}>
+					<List>
+						<SignOutRow />
+						<DeleteAccountRow />
+					</List>
+				</Section>
+			)}
 		</Screen>
 	);
 }

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useAccountAction } from '@/hooks/usePreview';
 import { copyText } from '@/lib/clipboard';
 import { buildInvitationText, formatInviteCode } from '@/lib/invite';
 import { useProfile, useRegenerateInviteCode } from '@/queries/profile';
@@ -23,6 +24,8 @@ export function InviteCodeCard() {
 	const regenerateCode = useRegenerateInviteCode();
 	const [isConfirming, setIsConfirming] = useState(false);
 	const closeDialog = () => setIsConfirming(false);
+	const copyCode = useAccountAction(() => copyText(inviteCode, 'Code copied.'));
+	const shareCode = useAccountAction(() => shareInvitation(inviteCode));
 
 	return (
 		<Card className="gap-3 pt-2.5">
@@ -50,15 +53,9 @@ export function InviteCodeCard() {
 					icon={Copy}
 					label="Copy"
 					className="flex-1 bg-background"
-					onPress={() => copyText(inviteCode, 'Code copied.')}
+					onPress={copyCode}
 				/>
-				<Button
-					size="small"
-					icon={ShareIcon}
-					label="Share"
-					className="flex-1"
-					onPress={() => shareInvitation(inviteCode)}
-				/>
+				<Button size="small" icon={ShareIcon} label="Share" className="flex-1" onPress={shareCode} />
 			</View>
 			<ConfirmDialog
 				isOpen={isConfirming}

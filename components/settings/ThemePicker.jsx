@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useApp } from '@/hooks/useApp';
+import { useAccountAction } from '@/hooks/usePreview';
 
 const OPTIONS = [
 	{ value: 'system', label: 'System', icon: Smartphone },
@@ -15,12 +16,6 @@ const OPTIONS = [
 export function ThemePicker() {
 	const { preferences } = useApp();
 	const theme = useStore(preferences, (state) => state.theme);
-	return (
-		<SegmentedControl
-			label="Theme"
-			options={OPTIONS}
-			value={theme}
-			onChange={(value) => preferences.setState({ theme: value })}
-		/>
-	);
+	const setTheme = useAccountAction((value) => preferences.setState({ theme: value }));
+	return <SegmentedControl label="Theme" options={OPTIONS} value={theme} onChange={setTheme} />;
 }

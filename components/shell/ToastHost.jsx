@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Icon } from '@/components/ui/Icon';
+import { useOverlayTop } from '@/components/ui/SampleDataBanner';
 import { Text } from '@/components/ui/Text';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
 
@@ -23,11 +24,12 @@ function ToastCard({ icon, color, text }) {
 
 const TOAST_VIEWS = {
 	success: ({ text1 }) => <ToastCard icon={CircleCheck} color="success" text={text1} />,
+	info: ({ text1 }) => <ToastCard icon={Info} color="tint" text={text1} />,
 	error: ({ text1 }) => <ToastCard icon={CircleAlert} color="destructive" text={text1} />,
 };
 
 export function ToastHost() {
-	const { top } = useSafeAreaInsets();
+	const top = useOverlayTop();
 	return (
 		<WindowOverlay>
 			<Toast config={TOAST_VIEWS} topOffset={top + 12} />
