@@ -10,12 +10,15 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from nearbeat.commands import moderators_cli
 from nearbeat.extensions import db, jwt, limiter, mail, migrate, socketio
 from nearbeat.gateways import Gateways
+from nearbeat.gateways.realtime import create_client_manager
+from nearbeat.json_provider import PydanticJsonProvider
 from nearbeat.routes.api import create_api_blueprint
 from nearbeat.routes.error_handlers import register_error_handlers
 from nearbeat.routes.moderation import register_moderation
 from nearbeat.routes.openapi import configure_openapi
 from nearbeat.routes.sockets import handle_connect
 from nearbeat.settings import Settings
+from nearbeat.socket_compression import disable_socket_compression
 
 MAX_JSON_BYTES = 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -33,6 +36,8 @@ def build_config(settings: Settings) -> dict[str, Any]:
             "hide_parameters": True,
             "pool_size": 20,
             "pool_recycle": 1800,
+            # Closing a session or a connection already rolls its transaction back.
+            "pool_reset_on_return": None,
         },
         "MAIL_SERVER": settings.smtp_host,
         "MAIL_PORT": settings.smtp_port,
@@ -41,7 +46,10 @@ def build_config(settings: Settings) -> dict[str, Any]:
         "MAIL_PASSWORD": settings.smtp_password,
         "MAIL_DEFAULT_SENDER": settings.mail_sender,
         "RATELIMIT_STORAGE_URI": settings.redis_url or "memory://",
+        "RATELIMIT_STORAGE_OPTIONS": {"socket_timeout": 0.5},
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        # Of the concurrent requests that find Redis down, only the first uses the fallback.
+        "RATELIMIT_SWALLOW_ERRORS": True,
         "SIGN_IN_LIMIT_PER_IP": settings.sign_in_limit_per_ip,
     }
 
@@ -49,6 +57,7 @@ def build_config(settings: Settings) -> dict[str, Any]:
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     app = APIFlask(__name__, title="Nearbeat", version="1.0.0", docs_path=None, spec_path=None)
     app.config.update(build_config(settings))
+    app.json = PydanticJsonProvider(app)
     app.extensions["gateways"] = gateways
 
     db.init_app(app)
@@ -59,7 +68,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     socketio.init_app(
         app,
         async_mode=settings.socket_async_mode,
-        message_queue=settings.redis_url,
+        client_manager=create_client_manager(settings.redis_url),
         transports=["websocket"],
         manage_session=False,
         # The handshake carries a token, never a cookie, so the Origin header proves nothing.
@@ -67,7 +76,9 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     )
     socketio.on_event("connect", handle_connect)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+        disable_socket_compression(app.wsgi_app),
+        x_for=settings.trusted_proxy_count,
+        x_proto=settings.trusted_proxy_count,
     )
 
     app.register_blueprint(create_api_blueprint())

@@ -1,6 +1,7 @@
 """Conversions between instants and a user's local dates."""
 
 from datetime import date, timedelta
+from functools import lru_cache
 
 from nearbeat.clock import DAY_MS, MINUTE_MS
 from nearbeat.schemas.readings import MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES
@@ -16,6 +17,7 @@ def get_day_start(local_date: date, utc_offset_minutes: int) -> int:
     return (local_date - EPOCH_DATE).days * DAY_MS - utc_offset_minutes * MINUTE_MS
 
 
+@lru_cache
 def get_possible_instants(local_date: date) -> range:
     """Return the instants at which some time zone has the date `local_date`."""
     return range(

@@ -24,7 +24,7 @@ from nearbeat.services import (
 
 FinishedTrip = aliased(Trip, name="finished_trip")
 
-LOCK_QUERY = select(User.id).where(User.id == bindparam("user_id")).with_for_update()
+# Every join and the subquery depend on the user's row, so MySQL reads them after locking it.
 STATE_QUERY = (
     select(
         Trip,
@@ -32,7 +32,7 @@ STATE_QUERY = (
         LocationSettings.recording_since,
         func.coalesce(LocationSettings.history_deleted_at, 0).label("history_deleted_at"),
         select(func.coalesce(func.max(FinishedTrip.ended_at), 0))
-        .where(FinishedTrip.user_id == bindparam("user_id"))
+        .where(FinishedTrip.user_id == User.id)
         .label("last_trip_ended_at"),
     )
     .select_from(User)
@@ -40,6 +40,7 @@ STATE_QUERY = (
     .outerjoin(LatestLocation, LatestLocation.user_id == User.id)
     .outerjoin(LocationSettings, LocationSettings.user_id == User.id)
     .where(User.id == bindparam("user_id"))
+    .with_for_update()
     .execution_options(populate_existing=True)
 )
 
@@ -74,9 +75,7 @@ def validate_points(batch: LocationBatch) -> tuple[list[Location], list[DroppedP
 
 def lock_state(user_id: UUID) -> AnyRow:
     """Lock `user_id` and return their row of `STATE_QUERY`."""
-    parameters = {"user_id": user_id}
-    db.session.connection().execute(LOCK_QUERY, parameters)
-    return db.session.execute(STATE_QUERY, parameters).one()
+    return db.session.execute(STATE_QUERY, {"user_id": user_id}).one()
 
 
 def find_arrival_time(trip: Trip | None, points: list[Location]) -> int | None:

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, select, true, union
+from sqlalchemy import bindparam, delete, select, true, union
 
 from nearbeat.clock import get_current_time
 from nearbeat.errors import NotFoundError
@@ -21,6 +21,7 @@ ACTIVE_TRIPS_QUERY = (
     .where(Trip.is_active == true())
     .execution_options(populate_existing=True)
 )
+TRIPS_BY_ID_QUERY = ACTIVE_TRIPS_QUERY.where(Trip.id.in_(bindparam("trip_ids")))
 
 
 def load_followed_trips(accesses: list[Access]) -> dict[UUID, FollowedTrip]:
@@ -28,7 +29,7 @@ def load_followed_trips(accesses: list[Access]) -> dict[UUID, FollowedTrip]:
     trip_ids = [access.trip_id for access in accesses if access.trip_id is not None]
     if not trip_ids:
         return {}
-    rows = db.session.execute(ACTIVE_TRIPS_QUERY.where(Trip.id.in_(trip_ids)))
+    rows = db.session.execute(TRIPS_BY_ID_QUERY, {"trip_ids": trip_ids})
     return {
         row.Trip.user_id: trip_updates.build_followed_trip(row.Trip, pins.build_pin(row))
         for row in rows

@@ -134,11 +134,18 @@ VIEWERS_QUERY = ACCESS_QUERY.where(SharePolicy.owner_id == bindparam("owner_id")
 PAIR_QUERY = OWNERS_QUERY.where(SharePolicy.owner_id == bindparam("owner_id"))
 
 
+def build_shared_data(row: AnyRow, now: int) -> SharedData:
+    if row.is_sharing_paused:
+        return NOTHING_SHARED
+    fields = evaluate_policy(row, now)
+    # Without `location` the setting is hidden, so a pause looks the same as sharing nothing.
+    fields["is_location_approximate"] &= fields["location"]
+    return SharedData(**fields)
+
+
 def build_access(row: AnyRow, now: int) -> Access:
     """Evaluate a row that has the columns of `ACCESS_QUERY`."""
-    shared = NOTHING_SHARED if row.is_sharing_paused else SharedData(**evaluate_policy(row, now))
-    # Without `location` the setting is hidden, so a pause looks the same as sharing nothing.
-    shared.is_location_approximate &= shared.location
+    shared = build_shared_data(row, now)
     is_following = shared.trips and row.trip_id is not None
     plans = (
         resolve_plan(row.owner_plan_expires_at, now),
