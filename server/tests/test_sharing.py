@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from nearbeat.clock import HOUR_MS, get_current_time
+from nearbeat.extensions import db
+from nearbeat.services import accounts
 from tests.support import take_events
 
 
@@ -47,6 +49,47 @@ def test_update_sends_the_new_access_to_the_friend(viewer, friend):
 
     [event] = take_events(socket, "policy:changed")
     assert (event["friendId"], event["access"]["heartRate"]) == (str(friend.id), True)
+
+
+def test_update_sends_the_new_policy_to_the_owner(viewer, friend):
+    socket = friend.connect_socket()
+
+    policy = friend.share_with(viewer, heartRate=True)
+
+    assert [(event["name"], *event["args"]) for event in socket.get_received()] == [
+        ("sharing:changed", {"friendId": str(viewer.id), "policy": policy})
+    ]
+
+
+def update_during_suspension(owner, suspended, change):
+    accounts.suspend_account(accounts.lock_account(suspended.id))
+    db.session.commit()
+    response = owner.patch(f"/friends/{suspended.id}/sharing", change)
+    accounts.unsuspend_account(accounts.lock_account(suspended.id))
+    db.session.commit()
+    return response
+
+
+def test_restriction_during_a_suspension_applies_afterwards(viewer, friend):
+    friend.share_with(viewer, location=True)
+
+    update_during_suspension(friend, viewer, {"location": False})
+
+    assert friend.find_friend(viewer)["policy"]["location"] is False
+
+
+def test_restriction_does_not_reveal_a_suspension(viewer, friend):
+    response = update_during_suspension(friend, viewer, {"location": False})
+
+    assert (response.status_code, response.json["code"]) == (404, "friend_not_found")
+
+
+def test_turning_on_during_a_suspension_has_no_effect(viewer, friend):
+    updated_at = friend.find_friend(viewer)["policy"]["updatedAt"]
+
+    update_during_suspension(friend, viewer, {"location": True, "expectedUpdatedAt": updated_at})
+
+    assert friend.find_friend(viewer)["policy"]["location"] is False
 
 
 def test_timed_sharing_expires_on_read(viewer, friend, clock):

@@ -95,7 +95,7 @@ def check_event(model, previous_model, viewer, name, payload):
             assert model.can_see_sample(owner, viewer, DATA_TYPES_BY_READING[reading_type])
         case "policy:changed", {"access": access}:
             check_access(model, owner, viewer, access)
-        case "message:new" | "friend:changed", _:
+        case "message:new" | "friend:changed" | "sharing:changed", _:
             assert model.are_friends(owner, viewer)
         case _:
             # Any other event may only tell the phone to reload or forget a member.

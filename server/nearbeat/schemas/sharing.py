@@ -46,3 +46,10 @@ class SharingPauseUpdate(RequestModel):
 class PolicyChangedEvent(ResponseModel):
     friend_id: UUID
     access: SharedData
+
+
+class SharingChangedEvent(ResponseModel):
+    """The recipient's own policy for `friendId` has changed, possibly on another device."""
+
+    friend_id: UUID
+    policy: SharePolicyResponse

@@ -5,14 +5,18 @@ from uuid import UUID
 from sqlalchemy import update
 
 from nearbeat.clock import get_current_time
-from nearbeat.errors import ConflictError, UnprocessableError
+from nearbeat.errors import ConflictError, NotFoundError, UnprocessableError
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
 from nearbeat.models.friends import SharePolicy
 from nearbeat.schemas.base import ResponseModel
-from nearbeat.schemas.friends import FriendEvent
 from nearbeat.schemas.profiles import Profile
-from nearbeat.schemas.sharing import PolicyChangedEvent, SharePolicyResponse, SharePolicyUpdate
+from nearbeat.schemas.sharing import (
+    PolicyChangedEvent,
+    SharePolicyResponse,
+    SharePolicyUpdate,
+    SharingChangedEvent,
+)
 from nearbeat.services import alerts, profiles, trips, users, visibility
 from nearbeat.services.events import publish_event
 from nearbeat.services.visibility import Access
@@ -31,7 +35,11 @@ def update_policy(
     owner_id: UUID, friend_id: UUID, change: SharePolicyUpdate
 ) -> SharePolicyResponse:
     users.lock_users(owner_id, friend_id)
-    previous_access = visibility.get_access(friend_id, owner_id)
+    try:
+        previous_access = visibility.get_access(friend_id, owner_id)
+    except NotFoundError:
+        restrict_suspended_friend(owner_id, friend_id, change)
+        raise
     policy = db.session.get_one(SharePolicy, (owner_id, friend_id))
     now = get_current_time()
 
@@ -46,11 +54,21 @@ def update_policy(
 
     access = visibility.get_access(friend_id, owner_id)
     publish_access_change(previous_access, access)
-    publish_event("friend:changed", FriendEvent(friend_id=friend_id), [owner_id])
+    response = build_policy_response(policy, now)
+    event = SharingChangedEvent(friend_id=friend_id, policy=response)
+    publish_event("sharing:changed", event, [owner_id])
     if stop_times:
         alerts.notify_resumed_sharing(access, stopped_at=min(stop_times))
     db.session.commit()
-    return build_policy_response(policy, now)
+    return response
+
+
+def restrict_suspended_friend(owner_id: UUID, friend_id: UUID, change: SharePolicyUpdate) -> None:
+    """Commit a restricting `change` to a policy that applies again when a suspension ends."""
+    policy = db.session.get(SharePolicy, (owner_id, friend_id))
+    if policy is not None and not is_widening(change):
+        apply_change(policy, change, get_current_time())
+        db.session.commit()
 
 
 def is_widening(change: SharePolicyUpdate) -> bool:
