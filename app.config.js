@@ -41,6 +41,12 @@ module.exports = {
 		// The cache holds health and location data.
 		allowBackup: false,
 		permissions: HEALTH_CONNECT_PERMISSIONS.map((name) => `android.permission.health.${name}`),
+		// Expo's template and libraries declare these. The system's photo picker needs none of them.
+		blockedPermissions: [
+			'android.permission.READ_EXTERNAL_STORAGE',
+			'android.permission.SYSTEM_ALERT_WINDOW',
+			'android.permission.WRITE_EXTERNAL_STORAGE',
+		],
 	},
 	plugins: [
 		['expo-router', { sitemap: false }],
@@ -72,10 +78,12 @@ module.exports = {
 				locationAlwaysAndWhenInUsePermission:
 					'Nearbeat keeps your location and trips up to date for the friends you choose, also while the app is closed.',
 				locationAlwaysPermission: false,
-				motionUsagePermission: false,
+				// App Store validation requires this text, since the library links Core Motion.
+				motionUsagePermission: 'Nearbeat never reads your motion activity.',
 				isIosBackgroundLocationEnabled: true,
 				isAndroidBackgroundLocationEnabled: true,
 				isAndroidForegroundServiceEnabled: true,
+				androidForegroundServiceIcon: './assets/notification-icon.png',
 			},
 		],
 		[
@@ -104,6 +112,7 @@ module.exports = {
 				})),
 			},
 		],
+		'./plugins/withPrivateWidgetImages',
 		// Health Connect needs API level 26.
 		['expo-build-properties', { android: { minSdkVersion: 26 } }],
 		[

@@ -35,12 +35,15 @@ function readFriendId(widgetId) {
 
 /** Renders one widget, and sets the alarm that renders it again when an item expires. */
 function renderAndSchedule({ widgetName, widgetId, width, height }) {
+	// This file is imported on iOS too, where the module does not exist.
+	const WidgetHost = requireNativeModule('WidgetHost');
+	// A grant is lost at a reboot, and the user can have changed the launcher.
+	WidgetHost.grantImageAccess();
+
 	const snapshot = readSnapshot();
 	const now = Date.now();
 	const nextChangeAt = findNextChange(snapshot, now);
-	if (Number.isFinite(nextChangeAt)) {
-		requireNativeModule('WidgetAlarm').schedule(widgetId, nextChangeAt);
-	}
+	if (Number.isFinite(nextChangeAt)) WidgetHost.scheduleUpdate(widgetId, nextChangeAt);
 
 	const props = { snapshot, now, width, height, friendId: readFriendId(widgetId) };
 	return {

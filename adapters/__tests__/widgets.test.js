@@ -12,7 +12,10 @@ import {
 import { WIDGET_NAMES } from '@/lib/widgetReloads';
 
 const mockFiles = new Map();
-const mockModules = { LiveActivity: { showTrip: jest.fn() }, WidgetAlarm: { schedule: jest.fn() } };
+const mockModules = {
+	LiveActivity: { showTrip: jest.fn() },
+	WidgetHost: { grantImageAccess: jest.fn(), scheduleUpdate: jest.fn() },
+};
 
 jest.mock('expo', () => ({
 	...jest.requireActual('expo'),
@@ -111,12 +114,19 @@ describe('on Android', () => {
 		const friend = buildLocatedFriend({ access: { locationEndsAt: NOW + HOUR_MS } });
 		await adapter.saveSnapshot(buildTestSnapshot({ friends: [friend] }));
 		await adapter.reloadWidgets(['FriendsMap']);
-		expect(mockModules.WidgetAlarm.schedule).toHaveBeenCalledWith(WIDGET_ID, NOW + HOUR_MS);
+		expect(mockModules.WidgetHost.scheduleUpdate).toHaveBeenCalledWith(WIDGET_ID, NOW + HOUR_MS);
 
 		jest.advanceTimersByTime(HOUR_MS);
 		await runTask('WIDGET_UPDATE', 'FriendsMap');
 
 		expect(getDrawnJson()).not.toContain('Maya');
+	});
+
+	test('the launcher is granted access to the image before a widget is drawn', async () => {
+		await runTask('WIDGET_UPDATE', 'HeartRate');
+
+		const [grantOrder] = mockModules.WidgetHost.grantImageAccess.mock.invocationCallOrder;
+		expect(grantOrder).toBeLessThan(nativeWidget.drawWidgetById.mock.invocationCallOrder[0]);
 	});
 
 	test('a truncated snapshot is drawn as no data', async () => {

@@ -45,6 +45,8 @@ describe('iOS', () => {
 
 	for (const key of [
 		'NSHealthShareUsageDescription',
+		'NSHealthUpdateUsageDescription',
+		'NSMotionUsageDescription',
 		'NSLocationWhenInUseUsageDescription',
 		'NSLocationAlwaysAndWhenInUseUsageDescription',
 	]) {
@@ -147,10 +149,16 @@ describe('Android', () => {
 		]);
 	});
 
-	test('the camera and microphone permissions of libraries are removed', () => {
+	test('the unused permissions of libraries are removed', () => {
 		const removedPermissions = permissionTags.filter(isRemoval).map(getPermissionName);
 
-		assertIncludesAll(removedPermissions, ['CAMERA', 'RECORD_AUDIO']);
+		assertIncludesAll(removedPermissions, [
+			'CAMERA',
+			'READ_EXTERNAL_STORAGE',
+			'RECORD_AUDIO',
+			'SYSTEM_ALERT_WINDOW',
+			'WRITE_EXTERNAL_STORAGE',
+		]);
 	});
 
 	test('backups are off', () => {
@@ -173,6 +181,42 @@ describe('Android', () => {
 			readOutput(`${SOURCE_DIRECTORY}/res/xml/widgetprovider_frienddistance.xml`),
 			/android:configure="app\.nearbeat\.WidgetConfigurationActivity"/,
 		);
+	});
+
+	describe('the provider of the widget images', () => {
+		const [provider] = listMatches(manifest, /(<provider [^>]+RNWidgetImageProvider[^>]+>)/g);
+		const getAttribute = (xml, name) => listMatches(xml, new RegExp(`${name}="(.+?)"`, 'g'))[0];
+
+		test('is readable only with a URI grant', () => {
+			assert.equal(getAttribute(provider, 'android:exported'), 'false');
+			assert.equal(getAttribute(provider, 'android:grantUriPermissions'), 'true');
+			assert.equal(getAttribute(provider, 'tools:replace'), 'android:exported');
+		});
+
+		test('has the class and authority that the library declares', () => {
+			const libraryManifest = readOutput(
+				'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml',
+			);
+			const packageName = getAttribute(libraryManifest, 'package');
+
+			assert.equal(
+				getAttribute(provider, 'android:name'),
+				packageName + getAttribute(libraryManifest, 'android:name'),
+			);
+			assert.equal(
+				getAttribute(provider, 'android:authorities'),
+				getAttribute(libraryManifest, 'android:authorities'),
+			);
+		});
+
+		test('has the authority that the launcher is granted', () => {
+			const source = readOutput(
+				'modules/widget-host/android/src/main/java/app/nearbeat/widgethost/WidgetHostModule.kt',
+			);
+			const [suffix] = listMatches(source, /IMAGE_AUTHORITY_SUFFIX = "(.+?)"/g);
+
+			assert.equal(getAttribute(provider, 'android:authorities'), '${applicationId}' + suffix);
+		});
 	});
 
 	test("the widgets have the app's fonts", () => {
