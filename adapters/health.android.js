@@ -33,7 +33,8 @@ const RECORD_TYPES = {
 	spo2: 'OxygenSaturation',
 	bp: 'BloodPressure',
 };
-const OPTIONAL_PERMISSIONS = ['ReadHealthDataHistory', 'BackgroundAccessPermission'];
+const BACKGROUND_PERMISSION = 'BackgroundAccessPermission';
+const OPTIONAL_PERMISSIONS = ['ReadHealthDataHistory', BACKGROUND_PERMISSION];
 
 const buildSample = (type, value, time) => ({ type, value, measuredAt: Date.parse(time) });
 const convertInterval = ({ startTime, endTime }) => ({
@@ -77,6 +78,28 @@ function buildRangeFilter({ startAt, endAt }) {
 	return { operator: 'between', startTime, endTime: new Date(endAt).toISOString() };
 }
 
+async function listReadableTypes() {
+	return (await getGrantedPermissions())
+		.filter(({ accessType }) => accessType === 'read')
+		.map(({ recordType }) => recordType);
+}
+
+async function isReadAllowed() {
+	if (AppState.currentState !== 'background') return true;
+	return (await listReadableTypes()).includes(BACKGROUND_PERMISSION);
+}
+
+/**
+ * In the background and without that permission, Android 14 and later return no records instead of
+ * an error. That would look like the end of the history, so it rejects here.
+ */
+async function readMetricRecords(metric, options) {
+	const wasAllowed = await isReadAllowed();
+	const result = await readRecords(RECORD_TYPES[metric], options);
+	if (wasAllowed && (await isReadAllowed())) return result;
+	throw new Error(`Reading ${metric} in the background needs ${BACKGROUND_PERMISSION}.`);
+}
+
 /**
  * Calls `read(startAt)`, and again for the last 30 days if it is refused. The library never lists
  * the history permission as granted, so there is no way to check first.
@@ -92,7 +115,7 @@ async function readWithinAllowedHistory(startAt, read) {
 }
 
 async function readHistoryPage(metric, { changesToken, startAt, pageToken }) {
-	const result = await readRecords(RECORD_TYPES[metric], {
+	const result = await readMetricRecords(metric, {
 		timeRangeFilter: buildRangeFilter({ startAt }),
 		pageSize: PAGE_SIZE,
 		...(pageToken && { pageToken }),
@@ -119,13 +142,11 @@ async function getAvailability() {
 	if (status === SdkAvailabilityStatus.SDK_UNAVAILABLE) return 'unsupported';
 	if (status !== SdkAvailabilityStatus.SDK_AVAILABLE) return 'missing';
 	await initialize();
-	return 'available';
+	return (await isReadAllowed()) ? 'available' : 'locked';
 }
 
 async function listDeniedMetrics() {
-	const readableTypes = (await getGrantedPermissions())
-		.filter(({ accessType }) => accessType === 'read')
-		.map(({ recordType }) => recordType);
+	const readableTypes = await listReadableTypes();
 	return Object.keys(RECORD_TYPES).filter(
 		(metric) => !readableTypes.includes(RECORD_TYPES[metric]),
 	);
@@ -155,7 +176,7 @@ export const health = {
 	readSamples: (metric, { startAt, endAt, limit }) =>
 		readWithinAllowedHistory(startAt, async (allowedStartAt) => {
 			if (allowedStartAt >= endAt) return [];
-			const { records } = await readRecords(RECORD_TYPES[metric], {
+			const { records } = await readMetricRecords(metric, {
 				timeRangeFilter: buildRangeFilter({ startAt: allowedStartAt, endAt }),
 				ascendingOrder: false,
 				pageSize: limit,

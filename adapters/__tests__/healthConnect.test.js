@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 
 import { health } from '../health.android';
@@ -52,6 +53,7 @@ const readHeartRateChanges = () =>
 
 beforeEach(() => {
 	jest.clearAllMocks();
+	AppState.currentState = 'active';
 	HealthConnect.getSdkStatus.mockResolvedValue(3);
 	HealthConnect.getChanges.mockResolvedValue(buildChanges());
 	HealthConnect.getGrantedPermissions.mockResolvedValue([
@@ -199,4 +201,33 @@ test('a request includes history and background access', async () => {
 		{ accessType: 'read', recordType: 'ReadHealthDataHistory' },
 		{ accessType: 'read', recordType: 'BackgroundAccessPermission' },
 	]);
+});
+
+describe('in the background', () => {
+	test('the store is locked without the background permission', async () => {
+		AppState.currentState = 'background';
+
+		expect(await health.getAvailability()).toBe('locked');
+	});
+
+	test('the store is available with the background permission', async () => {
+		AppState.currentState = 'background';
+		HealthConnect.getGrantedPermissions.mockResolvedValue([
+			{ accessType: 'read', recordType: 'BackgroundAccessPermission' },
+		]);
+
+		expect(await health.getAvailability()).toBe('available');
+	});
+
+	test('a page that is empty for lack of the permission does not end the history', async () => {
+		HealthConnect.readRecords.mockImplementation(async () => {
+			AppState.currentState = 'background';
+			return { records: [], pageToken: null };
+		});
+		const anchor = { changesToken: 'token', startAt: 1000, pageToken: '1000' };
+
+		await expect(health.readChanges('hr', { anchor })).rejects.toThrow(
+			'BackgroundAccessPermission',
+		);
+	});
 });
