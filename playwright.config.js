@@ -3,7 +3,11 @@ const { execSync } = require('node:child_process');
 
 const executablePath =
 	process.env.CHROMIUM_PATH ||
-	execSync('command -v chromium || command -v chromium-browser').toString().trim();
+	execSync(
+		'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser',
+	)
+		.toString()
+		.trim();
 
 module.exports = defineConfig({
 	outputDir: 'e2e/results',

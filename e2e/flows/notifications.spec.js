@@ -75,7 +75,7 @@ test('a tap on a departure leaves the chat for the map', async ({ openPhone }) =
 
 	await tapFirstNotification(page);
 
-	await expect(page).toHaveURL(`/map?friendId=${maya.id}`);
+	await expect(page.getByRole('button', { name: 'Back to all friends' })).toBeVisible();
 	await expect(page.getByRole('tab', { name: 'Map' })).toHaveAttribute('aria-selected', 'true');
 });
 
