@@ -9,7 +9,7 @@ import { cn } from '@/lib/cn';
 
 function ProductOption({ product, savingPercent, isSelected, ...props }) {
 	const { title, period } = PRODUCTS[product.id];
-	const heading = savingPercent > 0 ? `${title} · save ${savingPercent}%` : title;
+	const heading = savingPercent > 0 ? `${title} · save\u00A0${savingPercent}%` : title;
 	return (
 		<Card
 			role="radio"
