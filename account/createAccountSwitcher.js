@@ -5,13 +5,29 @@ import { openPreviewAccount } from './openPreviewAccount';
 import { deleteAccountData } from '@/stores/accountStorage';
 import { clearWidgets } from '@/sync/widgetSync';
 
+/** The system keeps these registrations across launches, and restores them from a backup. */
+function stopBackgroundWork({ background, health, location }) {
+	return Promise.all([
+		background.stop(),
+		health.observeChanges([], () => {}),
+		location.setUpdateMode(null),
+		location.setGeofence(null),
+	]);
+}
+
 /**
  * Opens and closes the account as the session changes. In `store`, `account` is undefined until
- * the keychain has been read, and null when signed out, unless Preview mode is open.
+ * the keychain has been read, and null when signed out, unless Preview mode is open. `hasFailed`
+ * tells that the keychain or the account could not be opened; `loadAccount` tries again.
  */
 export function createAccountSwitcher({ adapters, connection, session, sendRequest }) {
-	const store = createStore(() => ({ account: undefined }));
+	const store = createStore(() => ({ account: undefined, hasFailed: false }));
 	let lastSwitch = Promise.resolve();
+
+	function reportFailure(error) {
+		console.error(error);
+		store.setState({ hasFailed: true });
+	}
 
 	/** Closes the open account, then opens the result of `openAccount`. Switches run in series. */
 	function switchAccount(openAccount) {
@@ -22,9 +38,9 @@ export function createAccountSwitcher({ adapters, connection, session, sendReque
 					store.setState({ account: null });
 					await previous.close();
 				}
-				store.setState({ account: await openAccount() });
+				store.setState({ account: await openAccount(), hasFailed: false });
 			})
-			.catch(console.error);
+			.catch(reportFailure);
 		return lastSwitch;
 	}
 
@@ -33,6 +49,7 @@ export function createAccountSwitcher({ adapters, connection, session, sendReque
 		if (!tokens) {
 			await deleteAccountData(adapters.storage);
 			await clearWidgets(adapters.widgets).catch(console.error);
+			await stopBackgroundWork(adapters).catch(console.warn);
 			return null;
 		}
 		const credentials = session.createCredentials();
@@ -59,9 +76,14 @@ export function createAccountSwitcher({ adapters, connection, session, sendReque
 		store,
 		openPreview: () => switchIfSignedOut(() => openPreviewAccount(adapters)),
 		exitPreview: () => switchIfSignedOut(() => null),
-		/** Resolves to the signed-in account, or null. It rejects while the keychain is locked. */
+		/** Resolves to the signed-in account, or to nothing if there is none or it fails to open. */
 		async loadAccount() {
-			if (session.store.getState().tokens === undefined) await session.restoreTokens();
+			if (session.store.getState().tokens === undefined) {
+				await session.restoreTokens().catch(reportFailure);
+			} else if (store.getState().hasFailed) {
+				store.setState({ hasFailed: false });
+				switchAccount(openSessionAccount);
+			}
 			await lastSwitch;
 			const { account } = store.getState();
 			return account?.isPreview ? null : account;

@@ -6,6 +6,7 @@ import { createMemoryStorage } from '@/stores/memoryStorage';
 import { createSession } from '@/stores/session';
 
 let accounts;
+let adapters;
 let session;
 
 const getAccount = () => accounts.store.getState().account;
@@ -17,7 +18,8 @@ async function signIn() {
 
 beforeEach(async () => {
 	const storage = createMemoryStorage();
-	const adapters = createFakeAdapters({ serverUrl: 'http://127.0.0.1', storage });
+	adapters = createFakeAdapters({ serverUrl: 'http://127.0.0.1', storage });
+	jest.spyOn(adapters.location, 'setUpdateMode');
 	session = createSession({ secureStorage: adapters.secureStorage });
 	accounts = createAccountSwitcher({
 		adapters,
@@ -29,6 +31,10 @@ beforeEach(async () => {
 });
 
 afterEach(() => getAccount()?.close());
+
+test('a signed-out launch stops background location', () => {
+	expect(adapters.location.setUpdateMode).toHaveBeenCalledWith(null);
+});
 
 test('signing in replaces the sample account', async () => {
 	await accounts.openPreview();
