@@ -34,6 +34,7 @@ const PATHS = [
 	'/legal/terms',
 ];
 
+/** Every adapter but the map and the haptics. */
 const UNUSED_ADAPTERS = [
 	'background',
 	'billing',
@@ -43,6 +44,7 @@ const UNUSED_ADAPTERS = [
 	'photoPicker',
 	'push',
 	'secureStorage',
+	'storage',
 	'watch',
 	'widgets',
 ];
@@ -70,12 +72,6 @@ async function renderPreview(path) {
 	if (path) await openPath(path);
 }
 
-async function visitEveryScreen() {
-	await enterPreview();
-	for (const path of PATHS) await openPath(path);
-	await exitPreview();
-}
-
 /** Returns the array that receives the name of each later call to a function of `fakes[names]`. */
 function recordCalls(fakes, names) {
 	const calls = [];
@@ -91,126 +87,115 @@ function recordCalls(fakes, names) {
 	return calls;
 }
 
-// Closing the account stops its timers.
-afterEach(async () => {
-	if (screen.queryAllByText('SAMPLE DATA').length > 0) await exitPreview();
-});
+describe('Preview mode', () => {
+	// Closing the account stops its timers. Inside `describe`, this runs before the app unmounts.
+	afterEach(async () => {
+		if (screen.queryAllByText('SAMPLE DATA').length > 0) await exitPreview();
+	});
 
-test('Preview makes no request', async () => {
-	const { server } = await renderApp({ isSignedIn: false });
+	test.each(PATHS)('%s is labelled, and reaches neither the server nor the phone', async (path) => {
+		const { fakes, server } = await renderApp({ isSignedIn: false });
+		const adapterCalls = recordCalls(fakes, UNUSED_ADAPTERS);
 
-	await visitEveryScreen();
+		await enterPreview();
+		await openPath(path);
+		await screen.findByText('SAMPLE DATA');
+		await exitPreview();
 
-	expect(server.requests).toEqual([]);
-});
+		expect(server.requests).toEqual([]);
+		expect(adapterCalls).toEqual([]);
+	});
 
-test('Preview neither reads nor writes the phone’s storage', async () => {
-	const { fakes } = await renderApp({ isSignedIn: false });
-	const calls = recordCalls(fakes, ['storage']);
+	test('shows no Offline banner without a network', async () => {
+		const { fakes } = await renderApp({ isSignedIn: false });
+		await act(() => fakes.network.setHasNetwork(false));
 
-	await visitEveryScreen();
+		await enterPreview();
 
-	expect(calls).toEqual([]);
-});
+		expect(await screen.findByText('Maya')).toBeOnTheScreen();
+		expect(screen.queryByText(/Offline/)).toBeNull();
+	});
 
-test('Preview calls no adapter other than the map and the haptics', async () => {
-	const { fakes } = await renderApp({ isSignedIn: false });
-	const calls = recordCalls(fakes, UNUSED_ADAPTERS);
+	test('a dialog has a banner of its own', async () => {
+		await renderPreview('/your-data');
 
-	await visitEveryScreen();
+		await pressButton(/^Delete health history/);
 
-	expect(calls).toEqual([]);
-});
+		expect(screen.getAllByText('SAMPLE DATA', { includeHiddenElements: true })).toHaveLength(3);
+	});
 
-test('Preview shows no Offline banner without a network', async () => {
-	const { fakes } = await renderApp({ isSignedIn: false });
-	await act(() => fakes.network.setHasNetwork(false));
+	test('reading a chat clears its unread count without an error', async () => {
+		await renderPreview(`/chats/${MAYA.id}`);
+		await screen.findByText('Still on for ramen?');
 
-	await enterPreview();
+		await act(async () => router.back());
 
-	expect(await screen.findByText('Maya')).toBeOnTheScreen();
-	expect(screen.queryByText(/Offline/)).toBeNull();
-});
+		expect(await screen.findByRole('tab', { name: 'Chats, 1 unread' })).toBeOnTheScreen();
+		expect(screen.queryByText(ERROR_MESSAGES.account_required)).toBeNull();
+	});
 
-test('a dialog has a banner of its own', async () => {
-	await renderPreview('/your-data');
+	test('a message is refused, and its text stays in the composer', async () => {
+		await renderPreview(`/chats/${MAYA.id}`);
+		await typeText('Message', 'On my way');
 
-	await pressButton(/^Delete health history/);
+		await pressButton(/^Send$/);
 
-	expect(screen.getAllByText('SAMPLE DATA', { includeHiddenElements: true })).toHaveLength(3);
-});
+		expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
+		expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
+	});
 
-test('reading a chat clears its unread count without an error', async () => {
-	await renderPreview(`/chats/${MAYA.id}`);
-	await screen.findByText('Still on for ramen?');
+	test.each([
+		['sharing less', `/friends/${JONAS.id}/sharing`, 'switch', 'Heart rate', true],
+		['sharing more', `/friends/${JONAS.id}/sharing`, 'switch', 'Vitals', false],
+		['pausing', '/privacy', 'switch', 'Pause all sharing', false],
+		['stopping route recording', '/settings', 'switch', 'Record my routes', true],
+		['turning a health type off', '/health-data', 'switch', 'Steps', true],
+		['choosing a theme', '/settings', 'radio', 'Dark', false],
+	])('%s is refused and changes nothing', async (_, path, role, name, checked) => {
+		await renderPreview(path);
 
-	await act(async () => router.back());
+		await pressControl(role, name);
 
-	expect(await screen.findByRole('tab', { name: 'Chats, 1 unread' })).toBeOnTheScreen();
-	expect(screen.queryByText(ERROR_MESSAGES.account_required)).toBeNull();
-});
+		expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
+		expect(await screen.findByRole(role, { name, checked })).toBeOnTheScreen();
+	});
 
-test('a message is refused, and its text stays in the composer', async () => {
-	await renderPreview(`/chats/${MAYA.id}`);
-	await typeText('Message', 'On my way');
+	test('Home is not saved', async () => {
+		await renderPreview('/start-trip');
+		await pressButton('Set Home');
 
-	await pressButton(/^Send$/);
+		await pressButton('Save as Home');
 
-	expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
-	expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
-});
+		expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
+		expect(screen.getByRole('button', { name: 'Set Home' })).toBeOnTheScreen();
+	});
 
-test.each([
-	['sharing less', `/friends/${JONAS.id}/sharing`, 'switch', 'Heart rate', true],
-	['sharing more', `/friends/${JONAS.id}/sharing`, 'switch', 'Vitals', false],
-	['pausing', '/privacy', 'switch', 'Pause all sharing', false],
-	['stopping route recording', '/settings', 'switch', 'Record my routes', true],
-	['turning a health type off', '/health-data', 'switch', 'Steps', true],
-	['choosing a theme', '/settings', 'radio', 'Dark', false],
-])('%s is refused and changes nothing', async (_, path, role, name, checked) => {
-	await renderPreview(path);
+	test('the sample invite code cannot be shared', async () => {
+		const share = jest.spyOn(Share, 'share');
+		await renderPreview('/add-friend');
 
-	await pressControl(role, name);
+		await pressButton('Share');
 
-	expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
-	expect(await screen.findByRole(role, { name, checked })).toBeOnTheScreen();
-});
+		expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
+		expect(share).not.toHaveBeenCalled();
+	});
 
-test('Home is not saved', async () => {
-	await renderPreview('/start-trip');
-	await pressButton('Set Home');
+	test('Settings offers to exit Preview instead of signing out', async () => {
+		await renderPreview('/settings');
 
-	await pressButton('Save as Home');
+		await pressButton(/Sign in to add your own friends/);
 
-	expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
-	expect(screen.getByRole('button', { name: 'Set Home' })).toBeOnTheScreen();
-});
+		expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
+	});
 
-test('the sample invite code cannot be shared', async () => {
-	const share = jest.spyOn(Share, 'share');
-	await renderPreview('/add-friend');
+	test('a second Preview keeps nothing of the first', async () => {
+		await renderPreview(`/chats/${MAYA.id}`);
+		await typeText('Message', 'On my way');
+		await exitPreview();
 
-	await pressButton('Share');
+		await enterPreview();
+		await openPath(`/chats/${MAYA.id}`);
 
-	expect(await screen.findByText(ERROR_MESSAGES.account_required)).toBeOnTheScreen();
-	expect(share).not.toHaveBeenCalled();
-});
-
-test('Settings offers to exit Preview instead of signing out', async () => {
-	await renderPreview('/settings');
-
-	await pressButton(/Sign in to add your own friends/);
-
-	expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
-});
-
-test('a second Preview keeps nothing of the first', async () => {
-	await renderPreview(`/chats/${MAYA.id}`);
-	await typeText('Message', 'On my way');
-	await exitPreview();
-
-	await enterPreview();
-	await openPath(`/chats/${MAYA.id}`);
-
-	expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+		expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+	});
 });

@@ -28,7 +28,7 @@ const FRIENDS = [
 		status: { emoji: '📚', text: 'Exam week' },
 		access: ['heartRate', 'vitals', 'location', 'trips'],
 		policy: ['heartRate', 'trips'],
-		location: { lat: 43.6629, lng: -79.3957, ageMs: 9 * MINUTE_MS },
+		location: { lat: 43.6562, lng: -79.3998, ageMs: 9 * MINUTE_MS },
 	},
 	{
 		person: PRIYA,
@@ -78,7 +78,7 @@ export function buildProfile(openedAt) {
 	return {
 		...USER,
 		email: 'robin@example.com',
-		inviteCode: 'SAMPLE42',
+		inviteCode: 'DEMO2345',
 		isOnboarded: true,
 		isSharingPaused: false,
 		plan: 'plus',

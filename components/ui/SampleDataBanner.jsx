@@ -21,18 +21,18 @@ export function SampleDataBanner() {
 	const exitPreview = useExitPreview();
 	if (!isPreview) return null;
 	return (
-		<View className="flex-row items-center gap-2 bg-warning pl-4" style={{ height: HEIGHT }}>
+		<View className="flex-row items-center gap-1.5 bg-warning pl-4" style={{ height: HEIGHT }}>
 			<Icon icon={Eye} color="background" size={17} />
 			<Text
 				variant="caption"
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
-				className="flex-1 font-bold tracking-[1px] text-background"
+				className="flex-1 font-bold text-background"
 			>
 				SAMPLE DATA
 			</Text>
 			<Pressable
 				role="button"
-				className="justify-center self-stretch px-4 active:opacity-60"
+				className="justify-center self-stretch pr-4 active:opacity-60"
 				onPress={exitPreview}
 			>
 				<View className="rounded-full bg-background px-3 py-1">

@@ -13,7 +13,7 @@ const PREVIEW_SCREENS = {
 	circle: { steps: [], text: 'Exam week' },
 	friend: { steps: FRIEND, text: 'Blood pressure' },
 	'friend-90-days': { steps: [...FRIEND, ['radio', '90 days']], text: '90-day range' },
-	sharing: { steps: [...FRIEND, button(/^What you share/)], text: 'Approximate' },
+	sharing: { steps: [...FRIEND, button(/^What you share/)], text: 'Stop sharing everything' },
 	dialog: { steps: [...FRIEND, button(/^More options/)], text: 'Remove friend' },
 	report: { steps: [...FRIEND, button(/^More options/), button('Report')], text: 'Send report' },
 	'add-friend': { steps: [tab('More'), button(/^Invite a friend/)], text: 'Noor' },
@@ -36,7 +36,7 @@ const PREVIEW_SCREENS = {
 	alerts: { steps: [tab('More'), button(/^Alerts/)], text: '160' },
 	plan: { steps: [tab('More'), button(/^Plan/)], text: 'Restore purchases' },
 	settings: { steps: SETTINGS, text: 'Record my routes' },
-	'health-data': { steps: [...SETTINGS, button(/^Health data/)], text: 'Last measured' },
+	'health-data': { steps: [...SETTINGS, button(/^Health data/)], text: 'Missing a reading?' },
 	legal: { steps: [...SETTINGS, button(/disclaimer/i)], text: 'medical device' },
 };
 
