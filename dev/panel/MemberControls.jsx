@@ -13,6 +13,7 @@ export function MemberControls({ fakes }) {
 		const { data: tokens } = await axios.post(`${fakes.serverUrl}/dev/sessions`, { email });
 		await deleteAccountData(fakes.storage);
 		await fakes.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
+		await fakes.location.setPermission('always');
 		await reloadAppAsync();
 	}
 

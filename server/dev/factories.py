@@ -1,7 +1,7 @@
 """Builds members and friendships directly in the database, for the seed, tests and benchmarks."""
 
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from nearbeat.clock import DAY_MS, get_current_time
 from nearbeat.extensions import db
@@ -11,9 +11,14 @@ from nearbeat.services import friendships, users
 
 
 def create_member(
-    display_name: str = "Member", *, email: str | None = None, has_plus: bool = False
+    display_name: str = "Member",
+    *,
+    email: str | None = None,
+    has_plus: bool = False,
+    user_id: UUID | None = None,
 ) -> User:
     user = users.create_user(email or f"{uuid4().hex}@example.com")
+    user.id = user_id or user.id
     user.display_name = display_name
     user.is_onboarded = True
     if has_plus:

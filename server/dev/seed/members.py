@@ -1,11 +1,13 @@
 """Sample members. Alex has the free plan and a full circle; Maya has Plus."""
 
+from uuid import UUID, uuid4
+
 from dev.factories import create_friendship, create_member, set_policy
 from nearbeat.models.users import User
 from nearbeat.schemas.profiles import StatusUpdate
 from nearbeat.services import friend_requests, profiles
 
-MEMBER_NAMES = ("Alex", "Maya", "Jonas", "Priya", "Dad", "Theo", "Noor")
+MEMBER_NAMES = ("Maya", "Jonas", "Priya", "Dad", "Theo", "Alex", "Noor")
 
 STATUSES = {
     "Alex": ("☕", "Slow morning"),
@@ -32,10 +34,17 @@ def build_email(name: str) -> str:
     return f"{name.lower()}@example.com"
 
 
+def generate_user_id(color_index: int) -> UUID:
+    """The app derives an avatar's colour from the last six digits of the id."""
+    return UUID(f"{uuid4().hex[:-6]}{color_index:06x}")
+
+
 def seed_members() -> dict[str, User]:
     members = {
-        name: create_member(name, email=build_email(name), has_plus=name == "Maya")
-        for name in MEMBER_NAMES
+        name: create_member(
+            name, email=build_email(name), has_plus=name == "Maya", user_id=generate_user_id(index)
+        )
+        for index, name in enumerate(MEMBER_NAMES)
     }
     for name, (emoji, text) in STATUSES.items():
         profiles.set_status(members[name].id, StatusUpdate(emoji=emoji, text=text))
