@@ -188,6 +188,16 @@ describe('Preview mode', () => {
 		expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
 	});
 
+	test('exiting removes the explanation of a refused action', async () => {
+		await renderPreview(`/friends/${MAYA.id}`);
+		await pressButton('Nudge');
+		await screen.findByText(ERROR_MESSAGES.account_required);
+
+		await exitPreview();
+
+		expect(screen.queryByText(ERROR_MESSAGES.account_required)).toBeNull();
+	});
+
 	test('a second Preview keeps nothing of the first', async () => {
 		await renderPreview(`/chats/${MAYA.id}`);
 		await typeText('Message', 'On my way');

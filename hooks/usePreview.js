@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { useApp } from './useApp';
-import { hideToast, showErrorToast } from '@/lib/toast';
+import { clearToast, showErrorToast } from '@/lib/toast';
 import { createAccountRequiredError } from '@/preview/refusal';
 
 /** Tells whether Preview mode is open. It also works in a portal and outside `app/(account)`. */
@@ -14,7 +14,7 @@ export function useIsPreview() {
 export function useExitPreview() {
 	const { accounts } = useApp();
 	return async () => {
-		hideToast();
+		clearToast();
 		await accounts.exitPreview();
 		// A legal page is not protected by the account, so it would stay open.
 		router.dismissTo('/welcome');

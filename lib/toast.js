@@ -12,6 +12,8 @@ export function showErrorToast(error) {
 	Toast.show({ type, text1: getErrorMessage(error) });
 }
 
-export function hideToast() {
+/** A hidden toast keeps its text off screen, so the text is replaced first. */
+export function clearToast() {
+	Toast.show({ type: 'info' });
 	Toast.hide();
 }

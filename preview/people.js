@@ -28,7 +28,7 @@ const FRIENDS = [
 		status: { emoji: '📚', text: 'Exam week' },
 		access: ['heartRate', 'vitals', 'location', 'trips'],
 		policy: ['heartRate', 'trips'],
-		location: { lat: 43.6562, lng: -79.3998, ageMs: 9 * MINUTE_MS },
+		location: { lat: 43.6556, lng: -79.4025, ageMs: 9 * MINUTE_MS },
 	},
 	{
 		person: PRIYA,
