@@ -1,4 +1,6 @@
+import { SignOutRow } from '@/components/settings/SignOutRow';
 import { TabHeader } from '@/components/ui/Header';
+import { List } from '@/components/ui/List';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { PersonCardsSkeleton } from '@/components/ui/Skeleton';
@@ -15,6 +17,11 @@ export function AccountGate({ children }) {
 				skeleton={<PersonCardsSkeleton />}
 				errorTitle="Couldn’t open your account"
 			/>
+			{query.error && (
+				<List>
+					<SignOutRow />
+				</List>
+			)}
 		</Screen>
 	);
 }

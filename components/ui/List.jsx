@@ -42,6 +42,8 @@ export function ListRow({
 				onPress && 'active:bg-border/60',
 				props.disabled && 'opacity-50',
 			)}
+			// Grouping would hide a control in `trailing` from a screen reader.
+			accessible={Boolean(onPress) || !trailing}
 			{...(onPress && { role: 'button', onPress })}
 			{...props}
 		>

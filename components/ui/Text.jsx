@@ -18,6 +18,8 @@ const textVariants = cva('text-left font-normal text-foreground', {
 	defaultVariants: { variant: 'body' },
 });
 
+export const MAX_FONT_SCALE = 2;
+
 const LARGE_VARIANTS = ['display', 'title', 'value', 'subtitle'];
 
 /** A nested `Text` does not inherit: it needs its own `variant`. */
@@ -25,7 +27,7 @@ export function Text({ variant, className, ...props }) {
 	return (
 		<NativeText
 			className={cn(textVariants({ variant }), className)}
-			maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+			maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : MAX_FONT_SCALE}
 			{...props}
 		/>
 	);

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
 
@@ -12,6 +13,12 @@ export function TextField({ control, name, label, hint, className, onChangeText,
 		field: { ref, value, onBlur, onChange },
 		fieldState: { error },
 	} = useController({ control, name });
+	const errorMessage = error?.message;
+
+	// The "alert" role makes neither VoiceOver nor TalkBack speak.
+	useEffect(() => {
+		if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
+	}, [errorMessage]);
 
 	function handleChangeText(text) {
 		onChange(text);
@@ -30,7 +37,7 @@ export function TextField({ control, name, label, hint, className, onChangeText,
 				onBlur={onBlur}
 				onChangeText={handleChangeText}
 				keyboardAppearance={scheme}
-				maxFontSizeMultiplier={2}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				placeholderTextColor={colors.muted}
 				className={cn(
 					'min-h-[50px] rounded-card border bg-card px-4 py-3 font-normal text-[17px] text-foreground outline-none',
@@ -41,7 +48,7 @@ export function TextField({ control, name, label, hint, className, onChangeText,
 			/>
 			{error ? (
 				<Text role="alert" variant="caption" className="px-0.5 text-destructive">
-					{error.message}
+					{errorMessage}
 				</Text>
 			) : (
 				Boolean(hint) && (
