@@ -25,6 +25,19 @@ test('only the selected metrics are requested', async () => {
 	);
 });
 
+test('a metric that is turned off after going back stays off', async () => {
+	await openHealthStep();
+	await pressButton('Continue');
+	await screen.findByLabelText('Step 3 of 5');
+	await pressButton('Back');
+	fireEvent.press(await screen.findByRole('switch', { name: 'Steps' }));
+
+	await pressButton('Not now');
+	await pressButton('Back');
+
+	expect(await screen.findByRole('switch', { name: 'Steps' })).not.toBeChecked();
+});
+
 test('skipping shows no permission prompt', async () => {
 	const { fakes } = await openHealthStep();
 

@@ -1,9 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildProfile, TOKENS } from '@/jest/builders';
 import { createErrorResponse } from '@/jest/fakeServer';
 import { pressButton, skipPermissionSteps, typeText } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
 
 function renderNewAccount() {
 	let profile = buildProfile({ displayName: 'New member', isOnboarded: false });
@@ -58,6 +61,27 @@ test('a typed name cannot be skipped by accident', async () => {
 	fireEvent.changeText(await screen.findByLabelText('Name'), 'Sam');
 
 	await waitFor(() => expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull());
+});
+
+test('going back to the name step shows the saved name', async () => {
+	await renderNewAccount();
+	await typeText('Name', 'Sam');
+	await pressButton('Continue');
+
+	await pressButton('Back');
+
+	expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Sam');
+});
+
+test('the Android back button returns to the previous step', async () => {
+	await renderNewAccount();
+	const addListener = jest.spyOn(BackHandler, 'addEventListener');
+	await pressButton('Not now');
+	const [, handleBackPress] = addListener.mock.lastCall;
+
+	await act(async () => handleBackPress());
+
+	expect(screen.getByLabelText('Step 1 of 5')).toBeOnTheScreen();
 });
 
 test('skipping every step and confirming the disclaimer opens the circle', async () => {

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
 
 import { DisclaimerStep } from '@/components/onboarding/DisclaimerStep';
 import { HealthStep } from '@/components/onboarding/HealthStep';
@@ -19,6 +20,15 @@ export default function OnboardingScreen() {
 	const needsOnboarding = useNeedsOnboarding();
 	const finishOnboarding = useFinishOnboarding();
 
+	useEffect(() => {
+		if (index === 0) return undefined;
+		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+			setIndex(index - 1);
+			return true;
+		});
+		return () => subscription.remove();
+	}, [index]);
+
 	function goToNext() {
 		if (index < steps.length - 1) setIndex(index + 1);
 		else finishOnboarding.mutate();
@@ -28,7 +38,7 @@ export default function OnboardingScreen() {
 	const Step = steps[index];
 	return (
 		<Step
-			step={{ index, count: steps.length, goToNext }}
+			step={{ index, count: steps.length, goToNext, goToPrevious: () => setIndex(index - 1) }}
 			isFinishing={finishOnboarding.isPending}
 		/>
 	);

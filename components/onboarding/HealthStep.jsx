@@ -28,14 +28,18 @@ function UnavailableStep({ step, title, message, installLabel }) {
 }
 
 export function HealthStep({ step }) {
-	const { storeName } = useAccount().health;
-	const { availability } = useHealthState();
+	const { storeName, disableMetric } = useAccount().health;
+	const { availability, enabledMetrics } = useHealthState();
 	const enableMetrics = useEnableMetrics();
-	const [selectedMetrics, setSelectedMetrics] = useState(METRICS);
+	const [selectedMetrics, setSelectedMetrics] = useState(
+		enabledMetrics.length > 0 ? enabledMetrics : METRICS,
+	);
 
 	function selectMetric(metric, isSelected) {
 		const otherMetrics = selectedMetrics.filter((other) => other !== metric);
 		setSelectedMetrics(isSelected ? [...otherMetrics, metric] : otherMetrics);
+		// After a return to this step, `metric` may already be importing.
+		if (!isSelected && enabledMetrics.includes(metric)) disableMetric(metric);
 	}
 
 	const unavailability = describeUnavailability(availability, storeName);

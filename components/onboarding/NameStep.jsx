@@ -1,14 +1,17 @@
-import { useWatch } from 'react-hook-form';
-
 import { OnboardingStep } from './OnboardingStep';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { useZodForm } from '@/hooks/useZodForm';
-import { useUpdateProfile } from '@/queries/profile';
+import { useProfile, useUpdateProfile } from '@/queries/profile';
 import { nameFormSchema } from '@/schemas/profile';
 
+/** The name that the server gives a new account. */
+const DEFAULT_DISPLAY_NAME = 'New member';
+
 export function NameStep({ step }) {
-	const { control, handleSubmit } = useZodForm(nameFormSchema, { displayName: '' });
-	const displayName = useWatch({ control, name: 'displayName' });
+	const { displayName } = useProfile();
+	const { control, formState, handleSubmit } = useZodForm(nameFormSchema, {
+		displayName: displayName === DEFAULT_DISPLAY_NAME ? '' : displayName,
+	});
 	const updateProfile = useUpdateProfile();
 	const submitName = handleSubmit((change) =>
 		updateProfile.mutate(change, { onSuccess: step.goToNext }),
@@ -21,7 +24,7 @@ export function NameStep({ step }) {
 			message="Add a name and a photo, so friends know it’s you."
 			action={{ label: 'Continue', isLoading: updateProfile.isPending, onPress: submitName }}
 			// Skipping would discard a typed name.
-			skipLabel={displayName ? null : undefined}
+			skipLabel={formState.isDirty ? null : undefined}
 		>
 			<ProfileFields control={control} onSubmit={submitName} />
 		</OnboardingStep>

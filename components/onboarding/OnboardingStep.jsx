@@ -1,6 +1,8 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +14,7 @@ function ProgressDots({ index, count }) {
 			accessible
 			role="progressbar"
 			aria-label={`Step ${index + 1} of ${count}`}
-			className="h-14 flex-row items-center justify-center gap-1.5"
+			className="h-14 flex-1 flex-row items-center justify-center gap-1.5"
 		>
 			{Array.from({ length: count }, (_, dotIndex) => (
 				<View
@@ -27,9 +29,23 @@ function ProgressDots({ index, count }) {
 	);
 }
 
+function StepHeader({ step: { index, count, goToPrevious } }) {
+	return (
+		<View className="flex-row items-center px-2">
+			<View className="w-11">
+				{index > 0 && (
+					<IconButton icon={ChevronLeft} label="Back" iconSize={28} onPress={goToPrevious} />
+				)}
+			</View>
+			<ProgressDots index={index} count={count} />
+			<View className="w-11" />
+		</View>
+	);
+}
+
 /**
- * One page of onboarding. `step` is `{ index, count, goToNext }`, and `action` the props of the
- * main `Button`. The second button skips the page, unless `skipLabel` is null.
+ * One page of onboarding. `step` is `{ index, count, goToNext, goToPrevious }`, and `action` the
+ * props of the main `Button`. The second button skips the page, unless `skipLabel` is null.
  */
 export function OnboardingStep({
 	step,
@@ -43,7 +59,7 @@ export function OnboardingStep({
 }) {
 	return (
 		<Screen
-			header={<ProgressDots index={step.index} count={step.count} />}
+			header={<StepHeader step={step} />}
 			footer={
 				<View className="gap-1">
 					<Button {...action} />
