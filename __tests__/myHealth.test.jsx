@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { USER_ID } from '@/jest/builders';
+import { enableHealthImport } from '@/jest/health';
 import { buildReading, TODAY } from '@/jest/readingBuilders';
 import { renderApp } from '@/jest/renderApp';
 import { answerHistory } from '@/jest/renderFriendPage';
@@ -26,9 +27,16 @@ test.each([
 	['some', [buildReading('hr', 66)]],
 	['no', []],
 ])('both causes are explained with %s readings', async (_, readings) => {
-	await renderMyHealth({ readings });
+	await renderMyHealth({ readings, beforeLaunch: enableHealthImport });
 
 	expect(await screen.findByText(/isn’t allowed to read it, or .* nothing recent/)).toBeVisible();
+});
+
+test('a member who has not connected health data gets one invitation to connect', async () => {
+	await renderMyHealth({ readings: [] });
+
+	expect(await screen.findAllByRole('button', { name: /Connect health data/ })).toHaveLength(1);
+	expect(screen.queryByText('Not shared from health data')).toBeNull();
 });
 
 test('the tile of a type without a reading opens the health data settings', async () => {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNow } from '@/hooks/useNow';
 import { cn } from '@/lib/cn';
 import { formatAge, isReadingStale } from '@/lib/time';
@@ -10,7 +11,14 @@ import { formatAge, isReadingStale } from '@/lib/time';
 /** The latest heart rate with its age. `measurement` is undefined when there is none. */
 export function HeartRateValue({ measurement }) {
 	const now = useNow();
-	if (!measurement) return <Text variant="caption">No recent reading</Text>;
+	const isCompact = useIsCompact();
+	if (!measurement) {
+		return (
+			<Text variant="caption" className="max-w-[36%] text-right">
+				No recent reading
+			</Text>
+		);
+	}
 
 	const bpm = Math.round(measurement.value);
 	const isStale = isReadingStale(measurement.measuredAt, now);
@@ -33,7 +41,7 @@ export function HeartRateValue({ measurement }) {
 				</Text>
 			</View>
 			<Text variant="caption" className="text-right">
-				{age}
+				{isCompact ? age.replace(' · ', '\n') : age}
 			</Text>
 		</View>
 	);

@@ -27,7 +27,7 @@ export function OwnStatusCard() {
 
 	return (
 		<Card
-			className="mb-2.5 flex-row items-center gap-3 py-2.5"
+			className="mb-2.5 flex-row items-center gap-2.5 py-2.5 pr-2"
 			accessibilityHint="Edits your status"
 			onPress={() => router.push('/status')}
 		>

@@ -21,7 +21,7 @@ export function PersonSummary({
 					{name}
 				</Text>
 				{status && (
-					<Text numberOfLines={1} className="text-muted">
+					<Text numberOfLines={2} className="text-muted">
 						{formatStatus(status)}
 					</Text>
 				)}

@@ -13,7 +13,7 @@ import { useLatestReadings } from '@/queries/readings';
 
 function renderEmptyTile(metric) {
 	return (
-		<Tile metric={metric}>
+		<Tile accessible metric={metric}>
 			<Text className="pt-1 text-muted">No recent reading</Text>
 		</Tile>
 	);

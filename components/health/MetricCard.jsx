@@ -38,7 +38,7 @@ function Statistic({ parts }) {
 /** `headline` is the latest reading or the selected column; `statistic` covers the whole chart. */
 function CardHeader({ metric, headline, statistic }) {
 	return (
-		<View className="gap-0.5">
+		<View accessible className="gap-0.5">
 			<View className="flex-row flex-wrap items-center justify-between gap-x-2">
 				<MetricTitle metric={metric} />
 				{statistic && <Text variant="caption">{statistic.label}</Text>}

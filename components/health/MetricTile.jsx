@@ -1,15 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+
 import { METRIC_LABELS } from './metricLabels';
 import { MetricTitle } from './MetricTitle';
 import { MetricValue } from './MetricValue';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNow } from '@/hooks/useNow';
 import { describeMeasurement, formatValueParts } from '@/lib/readingText';
+import { formatAge } from '@/lib/time';
 
-/** Half of a row in the grid of readings, or a whole row when it is alone in it. */
+const MIN_TILE_WIDTH = 125;
+
+/** Half of a row in the grid of readings, or a whole row when it is alone or the text is large. */
 export function Tile({ metric, children, ...props }) {
+	const { fontScale } = useWindowDimensions();
 	return (
-		<Card className="grow basis-2/5 gap-1 pr-2" {...props}>
+		<Card
+			className="grow basis-2/5 gap-1 pr-1"
+			style={{ minWidth: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
+			{...props}
+		>
 			{metric && <MetricTitle metric={metric} isShort />}
 			{children}
 		</Card>
@@ -17,8 +28,19 @@ export function Tile({ metric, children, ...props }) {
 }
 
 export function MetricTile({ metric, measurement, onPress }) {
+	const now = useNow();
+	const isCompact = useIsCompact();
 	const { title, unit } = METRIC_LABELS[metric];
-	const { parts, caption, isStale } = describeMeasurement(measurement, unit, useNow());
+	const { parts, caption, isStale } = describeMeasurement(measurement, unit, now);
+	// "yesterday" does not fit beside a five-digit step count, so it becomes the caption.
+	const isPreviousDayTotal = metric === 'steps' && !measurement.isToday && !isStale;
+
+	function formatCaption() {
+		if (isPreviousDayTotal) return 'yesterday';
+		if (isStale) return caption.replace(' · ', '\n');
+		return isCompact ? formatAge(measurement.measuredAt, now) : caption;
+	}
+
 	return (
 		<Tile
 			metric={metric}
@@ -26,8 +48,12 @@ export function MetricTile({ metric, measurement, onPress }) {
 			accessibilityHint="Shows its chart"
 			onPress={onPress}
 		>
-			<MetricValue parts={parts} variant="subtitle" isStale={isStale} />
-			<Text variant="caption">{caption.replace(' · ', '\n')}</Text>
+			<MetricValue
+				parts={isPreviousDayTotal ? [{ ...parts[0], unit }] : parts}
+				variant="subtitle"
+				isStale={isStale}
+			/>
+			<Text variant="caption">{formatCaption()}</Text>
 		</Tile>
 	);
 }

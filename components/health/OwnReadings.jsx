@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { METRICS } from '@/constants/metrics';
+import { useHealthState } from '@/hooks/useHealthState';
 import { findMeasurements, getOwnHistoryDays } from '@/lib/readings';
 import { useProfile } from '@/queries/profile';
 
@@ -15,6 +16,33 @@ import { useProfile } from '@/queries/profile';
 const NOT_SHARED_TITLE = 'Not shared from health data';
 const NOT_SHARED_CAUSES =
 	'Either Nearbeat isn’t allowed to read it, or your health app has nothing recent.';
+
+const NOT_SHARED_COPY = {
+	title: NOT_SHARED_TITLE,
+	message: NOT_SHARED_CAUSES,
+	actionLabel: 'Open settings',
+};
+const NOT_CONNECTED_COPY = {
+	title: 'See your health here',
+	message: 'Heart rate, steps, sleep and more. Friends see nothing until you share it.',
+	actionLabel: 'Connect health data',
+};
+
+function NoReadingsCard({ onOpenSettings }) {
+	const { availability, enabledMetrics } = useHealthState();
+	const canConnect = enabledMetrics.length === 0 && availability !== 'unsupported';
+	const { actionLabel, ...copy } = canConnect ? NOT_CONNECTED_COPY : NOT_SHARED_COPY;
+	return (
+		<Card className="p-0">
+			<EmptyState
+				{...copy}
+				icon={HeartPulse}
+				iconColor="heart"
+				action={{ label: actionLabel, onPress: onOpenSettings }}
+			/>
+		</Card>
+	);
+}
 
 /** The user's own `latest` readings and their charts. */
 export function OwnReadings({ latest, scrollRef }) {
@@ -24,19 +52,7 @@ export function OwnReadings({ latest, scrollRef }) {
 	const emptyCount = METRICS.filter((metric) => !measurements[metric]).length;
 	const openSettings = () => router.push('/health-data');
 
-	if (emptyCount === METRICS.length) {
-		return (
-			<Card className="p-0">
-				<EmptyState
-					icon={HeartPulse}
-					iconColor="heart"
-					title={NOT_SHARED_TITLE}
-					message={NOT_SHARED_CAUSES}
-					action={{ label: 'Open settings', onPress: openSettings }}
-				/>
-			</Card>
-		);
-	}
+	if (emptyCount === METRICS.length) return <NoReadingsCard onOpenSettings={openSettings} />;
 
 	return (
 		<>

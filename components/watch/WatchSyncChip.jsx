@@ -1,21 +1,19 @@
 import Watch from 'lucide-react-native/icons/watch';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNow } from '@/hooks/useNow';
 import { formatAge, isReadingStale } from '@/lib/time';
-
-/** Below this width, at the default text size, the full text leaves the tab's title no room. */
-const MIN_FULL_TEXT_WIDTH = 360;
 
 /** When the watch app last sent measurements. Nothing if it never has. */
 export function WatchSyncChip() {
 	const { lastSyncedAt } = useStore(useAccount().watch.store);
 	const now = useNow();
-	const { width, fontScale } = useWindowDimensions();
+	const isCompact = useIsCompact();
 	if (lastSyncedAt === null) return null;
 
 	const age = formatAge(lastSyncedAt, now);
@@ -32,7 +30,7 @@ export function WatchSyncChip() {
 				size={14}
 			/>
 			<Text variant="caption" numberOfLines={2} className="shrink font-semibold text-foreground">
-				{width / fontScale < MIN_FULL_TEXT_WIDTH ? age : `Synced ${age}`}
+				{isCompact ? age : `Synced ${age}`}
 			</Text>
 		</View>
 	);

@@ -60,7 +60,7 @@ test('my health during the first import', async ({ members, openPhone }) => {
 		// Later uploads stay pending, which keeps the import under way.
 		if (uploadCount === 1) await route.continue();
 	});
-	await page.getByRole('button', { name: 'Open settings' }).click();
+	await page.getByRole('button', { name: 'Connect health data' }).click();
 	await page.getByRole('button', { name: 'Turn on all' }).click();
 	await page.getByRole('button', { name: 'Back' }).click();
 	await expect(page.getByRole('progressbar', { name: 'Importing your history' })).toBeVisible();
@@ -69,6 +69,14 @@ test('my health during the first import', async ({ members, openPhone }) => {
 	await page.callFake('network.setHasNetwork', false);
 	await expect(page.getByText('Import paused')).toBeVisible({ timeout: 20_000 });
 	await captureScreen(page, 'import-paused');
+});
+
+test('my health, connected but without readings', async ({ members, openPhone }) => {
+	const page = await openPhone(await members.create('Alex'));
+	await connectHealth(page);
+	await page.goto('/health');
+	await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+	await captureScreen(page, 'health-no-readings');
 });
 
 test('my health with earlier readings', async ({ members, openPhone }) => {

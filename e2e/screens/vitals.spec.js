@@ -106,7 +106,7 @@ test('my health with readings', async ({ members, openPhone }) => {
 });
 
 const HEALTH_STATES = [
-	['empty', undefined, (page) => page.getByText('Not shared from health data')],
+	['empty', undefined, (page) => page.getByText('See your health here')],
 	['loading', holdRequests('**/readings/latest'), (page) => page.getByRole('progressbar').first()],
 	['error', failRequests('**/readings/latest'), (page) => page.getByText('Couldn’t load your')],
 ];

@@ -42,7 +42,7 @@ export default function MoreScreen() {
 					icon={ShieldCheck}
 					iconColor="success"
 					title="Privacy"
-					description={isSharingPaused ? 'Sharing is paused' : 'Who sees what, and your data'}
+					description={isSharingPaused ? 'Sharing is paused' : 'Sharing and your data'}
 					onPress={() => router.push('/privacy')}
 				/>
 				<ListRow
@@ -63,7 +63,7 @@ export default function MoreScreen() {
 					icon={Settings}
 					iconColor="muted"
 					title="Settings"
-					description="Health data, theme and account"
+					description="Permissions and account"
 					onPress={() => router.push('/settings')}
 				/>
 			</List>
