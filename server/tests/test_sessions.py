@@ -29,6 +29,14 @@ def test_access_token_lasts_fifteen_minutes(client, viewer, clock, age_minutes, 
     assert get_profile(client, viewer.tokens.access_token).status_code == expected_status
 
 
+def test_access_token_expires_after_it_has_been_used(client, viewer, clock):
+    get_profile(client, viewer.tokens.access_token)
+
+    clock.shift(timedelta(minutes=15))
+
+    assert get_profile(client, viewer.tokens.access_token).status_code == 401
+
+
 def test_token_signed_with_another_key_is_refused(client, viewer):
     token = jwt.encode(decode_token(viewer.tokens.access_token), "x" * 32, algorithm="HS256")
 

@@ -1,6 +1,7 @@
 """Keeps `latest_readings` equal to the newest complete readings, in the caller's transaction."""
 
 from collections.abc import Collection, Mapping
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from sqlalchemy.dialects.mysql import insert
 from nearbeat.extensions import db
 from nearbeat.models.readings import LatestReading, ReadingType
 from nearbeat.schemas.readings import ReadingResponse, ReadingUpload
-from nearbeat.services.reading_rows import IS_COMPLETE, IS_OWN_TYPE, ReadingKey, get_key, readings
+from nearbeat.services.reading_rows import IS_COMPLETE, IS_OWN_TYPE, ReadingKey, readings
 
 
 class LatestChange(NamedTuple):
@@ -56,7 +57,8 @@ def update_latest(
     Return the latest readings that changed.
     """
     candidates: dict[ReadingType, ReadingResponse | None] = {}
-    newest_samples = {sample.type: sample for sample in sorted(added, key=get_key)}
+    ordered_samples = sorted(added, key=attrgetter("measured_at"))
+    newest_samples = {sample.type: sample for sample in ordered_samples}
     for reading_type, sample in newest_samples.items():
         if reading_type not in previous or sample.measured_at > previous[reading_type].measured_at:
             candidates[reading_type] = ReadingResponse.model_validate(sample)
