@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createCodeSchema } from './text';
 
@@ -8,8 +8,8 @@ function extractInviteCode(text) {
 }
 
 export const inviteFormSchema = z.object({
-	inviteCode: z.pipe(
-		z.string().check(z.overwrite(extractInviteCode)),
-		createCodeSchema(/^[A-Z0-9]{8}$/, 'An invite code has 8 letters and numbers.'),
-	),
+	inviteCode: z
+		.string()
+		.transform(extractInviteCode)
+		.pipe(createCodeSchema(/^[A-Z0-9]{8}$/, 'An invite code has 8 letters and numbers.')),
 });

@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createTextSchema } from './text';
 
 export const reportFormSchema = z.object({
-	reason: z.enum(['spam', 'harassment', 'impersonation', 'other'], 'Choose a reason.'),
+	reason: z.enum(['spam', 'harassment', 'impersonation', 'other'], { message: 'Choose a reason.' }),
 	note: createTextSchema({ maxCount: 1000 }),
 	messageIds: z.array(z.string()),
 	shouldBlock: z.boolean(),

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createCodeSchema } from './text';
 
@@ -7,7 +7,9 @@ export const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.c
 export const emailFormSchema = z.object({
 	email: z
 		.string()
-		.check(z.trim(), z.toLowerCase(), z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, INVALID_EMAIL_MESSAGE)),
+		.trim()
+		.toLowerCase()
+		.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, INVALID_EMAIL_MESSAGE),
 });
 
 export const signInCodeSchema = createCodeSchema(/^\d{6}$/, 'Enter the 6 digits from the email.');
