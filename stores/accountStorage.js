@@ -10,7 +10,9 @@ export function createAccountStorage(storage, userId) {
 		async setItem(key, value) {
 			if (!isClosed) await storage.setItem(prefix + key, value);
 		},
-		removeItem: (key) => storage.removeItem(prefix + key),
+		async removeItem(key) {
+			if (!isClosed) await storage.removeItem(prefix + key);
+		},
 		async getAllKeys() {
 			const keys = await storage.getAllKeys();
 			return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));

@@ -1,7 +1,6 @@
+import { MAX_BATCH_SIZE } from '@/constants/uploads';
 import { hasDemand, isPointUsable, isUploadDue } from '@/lib/locationRules';
 import { createPersistedStore } from '@/stores/persistedStore';
-
-const MAX_BATCH_SIZE = 1000;
 
 const isPinItem = ({ kind, payload }) => kind === 'locations' && !payload.isRoute;
 
@@ -45,13 +44,14 @@ export async function createLocationUploader({ outbox, storage }) {
 		await outbox.enqueue('locations', { points: [point], isRoute: false });
 	}
 
-	/** Extends the last unsent batch, unless a trip's end or a setting is queued behind it. */
+	/** Extends the last unsent batch, unless it is failing, or a trip's end or a setting follows it. */
 	async function enqueueRoutePoints(points) {
 		const lastItem = outbox.store
 			.getState()
 			.items.filter(({ kind }) => ['locations', 'locationSettings', 'trip'].includes(kind))
 			.at(-1);
-		const unsentPoints = lastItem?.payload.isRoute ? lastItem.payload.points : [];
+		const isExtensible = lastItem?.payload.isRoute && !lastItem.firstFailedAt;
+		const unsentPoints = isExtensible ? lastItem.payload.points : [];
 		const isMerged = unsentPoints.length > 0 && unsentPoints.length < MAX_BATCH_SIZE;
 		const allPoints = isMerged ? [...unsentPoints, ...points] : points;
 
@@ -60,7 +60,7 @@ export async function createLocationUploader({ outbox, storage }) {
 			await outbox.enqueue('locations', { points: batch, isRoute: true });
 		}
 		// If the replaced item is in flight, the server ignores the repeated points.
-		if (isMerged) await outbox.discard((item) => item === lastItem);
+		if (isMerged) await outbox.discard(({ sequence }) => sequence === lastItem.sequence);
 	}
 
 	async function enqueuePoints(points, { trip, isRecording }) {

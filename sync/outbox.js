@@ -1,11 +1,12 @@
 import { createStore } from 'zustand';
 
-import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { isRefusal } from '@/lib/errors';
 
 const KEY_PREFIX = 'outbox:';
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_FAILURE_DURATION_MS = DAY_MS;
 
 /** Lower is sent first. Kinds of equal priority are sent in the order of their `enqueue` calls. */
 const PRIORITIES = {
@@ -19,6 +20,30 @@ const PRIORITIES = {
 	readings: 3,
 };
 
+/** The kinds that share less. No other item overtakes a failing one, and none is ever abandoned. */
+const RESTRICTION_KINDS = ['sharing', 'pause', 'trip', 'locationSettings'];
+
+const isRestriction = ({ kind }) => RESTRICTION_KINDS.includes(kind);
+
+/** Tells whether the item itself can be the cause of `error`, unlike an outage or a rate limit. */
+const isItemFailure = (error) => error.status === 500 || error.name !== 'ApiError';
+
+/** Tells whether `item` has to wait until `failedItem` has been sent. */
+function isBlockedBy(item, failedItem) {
+	if (item.sequence === failedItem.sequence) return true;
+	return isRestriction(failedItem) ? !isRestriction(item) : item.kind === failedItem.kind;
+}
+
+/** Returns undefined for a value that is corrupt, or whose kind this version does not have. */
+function parseItem(json) {
+	try {
+		const item = JSON.parse(json);
+		return item.kind in PRIORITIES ? item : undefined;
+	} catch {
+		return undefined;
+	}
+}
+
 function compareItems(first, second) {
 	return PRIORITIES[first.kind] - PRIORITIES[second.kind] || first.sequence - second.sequence;
 }
@@ -26,9 +51,10 @@ function compareItems(first, second) {
 /**
  * Stores writes on the phone, then sends them one at a time until the server acknowledges them.
  *
- * `store` holds `items`, each `{ sequence, kind, payload, errorCode? }`. An item that the server
- * refuses never blocks the rest: it goes to `onRefusal` and is deleted, or stays with its
- * `errorCode` if its kind is registered with `keepsRefused`.
+ * `store` holds `items`, each `{ sequence, kind, payload, errorCode?, firstFailedAt? }`. An item
+ * that the server refuses never blocks the rest: it goes to `onRefusal` and is deleted, or stays
+ * with its `errorCode` if its kind is registered with `keepsRefused`. An upload that fails with a
+ * 500 blocks only its own kind, and counts as refused after `MAX_FAILURE_DURATION_MS`.
  */
 export function createOutbox({ storage, onRefusal }) {
 	const store = createStore(() => ({ items: [] }));
@@ -41,19 +67,39 @@ export function createOutbox({ storage, onRefusal }) {
 
 	const getItems = () => store.getState().items;
 	const getOtherItems = (item) => getItems().filter(({ sequence }) => sequence !== item.sequence);
-	const findNextItem = () => getItems().find((item) => !item.errorCode);
+
+	function findNextItem(failedItems) {
+		return getItems().find(
+			(item) => !item.errorCode && !failedItems.some((failedItem) => isBlockedBy(item, failedItem)),
+		);
+	}
+
+	async function loadItem(key) {
+		const item = parseItem(await storage.getItem(key));
+		if (!item) await storage.removeItem(key);
+		return item;
+	}
 
 	async function loadItems() {
 		const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-		const items = (await Promise.all(keys.map(storage.getItem))).map((json) => JSON.parse(json));
+		const items = (await Promise.all(keys.map(loadItem))).filter(Boolean);
 		lastSequence = Math.max(0, ...items.map((item) => item.sequence));
 		store.setState({ items: items.sort(compareItems) });
 	}
 	const ready = loadItems();
 
-	async function saveItem(item) {
-		await storage.setItem(KEY_PREFIX + item.sequence, JSON.stringify(item));
+	const writeItem = (item) => storage.setItem(KEY_PREFIX + item.sequence, JSON.stringify(item));
+
+	function insertItem(item) {
 		store.setState({ items: [...getOtherItems(item), item].sort(compareItems) });
+	}
+
+	/** Does nothing if `item` was discarded while it was in flight. */
+	async function updateItem(item, fields) {
+		if (!getItems().includes(item)) return;
+		const updatedItem = { ...item, ...fields };
+		insertItem(updatedItem);
+		await writeItem(updatedItem).catch(console.error);
 	}
 
 	async function deleteItem(item) {
@@ -61,31 +107,55 @@ export function createOutbox({ storage, onRefusal }) {
 		await storage.removeItem(KEY_PREFIX + item.sequence);
 	}
 
-	async function sendItem(item) {
-		const { send, keepsRefused } = handlers[item.kind];
-		try {
-			await send(item.payload);
-		} catch (error) {
-			if (!isRefusal(error)) throw error;
-			if (keepsRefused) return saveItem({ ...item, errorCode: error.code });
+	async function refuseItem(item, error) {
+		if (handlers[item.kind].keepsRefused) {
+			await updateItem(item, { errorCode: error.code ?? 'send_failed' });
+		} else {
 			onRefusal(error);
+			await deleteItem(item);
 		}
-		return deleteItem(item);
+	}
+
+	/** Resolves to whether `item` needs no retry. It rejects if no item can be sent now. */
+	async function sendItem(item) {
+		try {
+			await handlers[item.kind].send(item.payload);
+		} catch (error) {
+			if (!isRefusal(error) && !isItemFailure(error)) throw error;
+			if (error.name !== 'ApiError') console.error(error);
+			const isAbandoned = Date.now() - item.firstFailedAt >= MAX_FAILURE_DURATION_MS;
+			if (isRefusal(error) || isAbandoned) {
+				await refuseItem(item, error);
+				return true;
+			}
+			if (!isRestriction(item) && !item.firstFailedAt) {
+				await updateItem(item, { firstFailedAt: Date.now() });
+			}
+			return false;
+		}
+		await deleteItem(item);
+		return true;
+	}
+
+	function scheduleRetry() {
+		if (!isClosed) retryTimer = setTimeout(flush, retryDelay * (0.5 + Math.random() / 2));
+		retryDelay = Math.min(2 * retryDelay, MAX_RETRY_DELAY_MS);
 	}
 
 	async function sendAllItems() {
 		await ready;
 		clearTimeout(retryTimer);
+		const failedItems = [];
 		try {
-			while (!isClosed && findNextItem()) {
-				await sendItem(findNextItem());
-				retryDelay = FIRST_RETRY_DELAY_MS;
+			while (!isClosed && findNextItem(failedItems)) {
+				const item = findNextItem(failedItems);
+				if (await sendItem(item)) retryDelay = FIRST_RETRY_DELAY_MS;
+				else failedItems.push(item);
 			}
+			if (failedItems.length > 0) scheduleRetry();
 		} catch (error) {
 			if (error.name !== 'ApiError') console.error(error);
-			// Everything waits, so that no upload overtakes a queued sharing change.
-			if (!isClosed) retryTimer = setTimeout(flush, retryDelay * (0.5 + Math.random() / 2));
-			retryDelay = Math.min(2 * retryDelay, MAX_RETRY_DELAY_MS);
+			scheduleRetry();
 		} finally {
 			runningFlush = null;
 		}
@@ -109,7 +179,15 @@ export function createOutbox({ storage, onRefusal }) {
 		async enqueue(kind, payload) {
 			await ready;
 			lastSequence += 1;
-			await saveItem({ sequence: lastSequence, kind, payload });
+			const item = { sequence: lastSequence, kind, payload };
+			try {
+				await writeItem(item);
+			} catch (error) {
+				// A full disk must not prevent the user from sharing less.
+				if (!isRestriction(item)) throw error;
+				console.error(error);
+			}
+			insertItem(item);
 			flush();
 		},
 		/** Deletes the items that match `predicate` without sending them. */

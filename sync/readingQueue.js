@@ -1,5 +1,5 @@
-/** The server's limit for readings, and for record ids, in one request. */
-const MAX_BATCH_SIZE = 1000;
+import { MAX_BATCH_SIZE } from '@/constants/uploads';
+
 /** Full batches total about 1.5 MB. Android limits all of AsyncStorage to 6 MB. */
 export const MAX_QUEUED_BATCH_COUNT = 10;
 

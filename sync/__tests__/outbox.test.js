@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { ApiError } from '@/lib/errors';
 import { createMemoryStorage } from '@/stores/memoryStorage';
 import { createOutbox } from '@/sync/outbox';
@@ -6,19 +6,23 @@ import { createOutbox } from '@/sync/outbox';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** The outbox starts offline. `connect` flushes it to a server that refuses the payload "invalid". */
+/**
+ * The outbox starts offline. `connect` flushes it to a server that refuses the payload "invalid",
+ * and answers the payload "failing" with a 500.
+ */
 function createOfflineOutbox(storage = createMemoryStorage()) {
 	const sentPayloads = [];
 	const onRefusal = jest.fn();
 	const send = jest.fn().mockRejectedValue(new ApiError('offline'));
 	const outbox = createOutbox({ storage, onRefusal });
-	for (const kind of ['sharing', 'locations', 'readings']) outbox.register(kind, { send });
+	for (const kind of ['sharing', 'pause', 'locations', 'readings']) outbox.register(kind, { send });
 	outbox.register('message', { send, keepsRefused: true });
 
 	async function connect() {
 		await outbox.flush();
 		send.mockImplementation(async (payload) => {
 			if (payload === 'invalid') throw new ApiError('validation_failed', 422);
+			if (payload === 'failing') throw new ApiError('internal_error', 500);
 			sentPayloads.push(payload);
 		});
 		await outbox.flush();
@@ -96,7 +100,7 @@ test.each([401, 408, 429, 500])('an item is kept for a retry after a %i', async 
 	await outbox.enqueue('readings', 'batch');
 	await outbox.flush();
 
-	expect(outbox.store.getState().items).toEqual([
+	expect(outbox.store.getState().items).toMatchObject([
 		{ sequence: 1, kind: 'readings', payload: 'batch' },
 	]);
 });
@@ -142,4 +146,95 @@ test('a closed outbox stops retrying', async () => {
 	await jest.advanceTimersByTimeAsync(HOUR_MS);
 
 	expect(send).not.toHaveBeenCalled();
+});
+
+describe('an item that always fails with a 500', () => {
+	async function sendBehindFailingItem(failingKind, kind) {
+		const setup = createOfflineOutbox();
+		await setup.outbox.enqueue(failingKind, 'failing');
+		await setup.outbox.enqueue(kind, 'next');
+		await setup.connect();
+		return setup;
+	}
+
+	test.each([
+		['locations', 'message'],
+		['sharing', 'pause'],
+	])('of kind %s does not block a %s', async (failingKind, kind) => {
+		const { sentPayloads } = await sendBehindFailingItem(failingKind, kind);
+
+		expect(sentPayloads).toEqual(['next']);
+	});
+
+	test('is not overtaken within its kind', async () => {
+		const { sentPayloads } = await sendBehindFailingItem('message', 'message');
+
+		expect(sentPayloads).toEqual([]);
+	});
+
+	test('counts as refused after a day', async () => {
+		const { onRefusal, sentPayloads } = await sendBehindFailingItem('readings', 'readings');
+
+		await jest.advanceTimersByTimeAsync(DAY_MS + MINUTE_MS);
+
+		expect(onRefusal).toHaveBeenCalledTimes(1);
+		expect(sentPayloads).toEqual(['next']);
+	});
+
+	test('blocks uploads without a time limit if it is a sharing change', async () => {
+		const { sentPayloads } = await sendBehindFailingItem('sharing', 'locations');
+
+		await jest.advanceTimersByTimeAsync(DAY_MS + MINUTE_MS);
+
+		expect(sentPayloads).toEqual([]);
+	});
+});
+
+test('a refusal does not restore an item that was discarded in flight', async () => {
+	const { outbox, send, storage } = createOfflineOutbox();
+	send.mockImplementation(async () => {
+		await outbox.discard(() => true);
+		throw new ApiError('validation_failed', 422);
+	});
+
+	await outbox.enqueue('message', 'hello');
+	await outbox.flush();
+
+	expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test.each([
+	['corrupt', '{"sequence":'],
+	['of an unknown kind', JSON.stringify({ sequence: 1, kind: 'unknown' })],
+])('a stored item that is %s is dropped', async (_, json) => {
+	const storage = createMemoryStorage();
+	await storage.setItem('outbox:1', json);
+	const { outbox } = createOfflineOutbox(storage);
+
+	await outbox.ready;
+
+	expect(outbox.store.getState().items).toEqual([]);
+});
+
+describe('on a full disk', () => {
+	function createUnwritableOutbox() {
+		const setup = createOfflineOutbox();
+		jest.spyOn(setup.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+		return setup;
+	}
+
+	test('a sharing change is still sent', async () => {
+		const { outbox, connect, sentPayloads } = createUnwritableOutbox();
+
+		await outbox.enqueue('sharing', 'stop');
+		await connect();
+
+		expect(sentPayloads).toEqual(['stop']);
+	});
+
+	test('an upload is rejected, so that its anchor does not advance', async () => {
+		const { outbox } = createUnwritableOutbox();
+
+		await expect(outbox.enqueue('readings', 'batch')).rejects.toThrow('Disk full');
+	});
 });
