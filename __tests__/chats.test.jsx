@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DAY_MS } from '@/constants/time';
 import { buildFriend } from '@/jest/builders';
 import { createFakeChat } from '@/jest/chatBuilders';
 import { createErrorResponse } from '@/jest/fakeServer';
+import { pressButton, typeText } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
 
 let friend;
@@ -21,12 +22,9 @@ const renderChats = (options) =>
 	renderApp({ path: '/chats', friends: [friend], routes: chat.routes, ...options });
 const renderThread = (options) => renderChats({ path: `/chats/${friend.id}`, ...options });
 const goOffline = ({ network }) => network.setHasNetwork(false);
-const typeText = async (text) =>
-	fireEvent.changeText(await screen.findByLabelText('Message'), text);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function sendText(text) {
-	await typeText(text);
+	await typeText('Message', text);
 	await pressButton('Send');
 }
 
@@ -71,7 +69,7 @@ describe('the Chats tab', () => {
 
 	test('shows a draft in place of the last message', async () => {
 		await renderThread();
-		await typeText('About Sunday');
+		await typeText('Message', 'About Sunday');
 
 		await act(async () => router.replace('/chats'));
 
@@ -188,7 +186,7 @@ describe('the composer', () => {
 	test('does not send whitespace', async () => {
 		await renderThread();
 
-		await typeText(' \n\u200b');
+		await typeText('Message', ' \n\u200b');
 
 		expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 	});
@@ -196,7 +194,7 @@ describe('the composer', () => {
 	test('counts a family emoji as one of the 1,000 characters', async () => {
 		await renderThread();
 
-		await typeText('👨‍👩‍👧‍👦'.repeat(1000));
+		await typeText('Message', '👨‍👩‍👧‍👦'.repeat(1000));
 
 		expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
 	});
@@ -204,7 +202,7 @@ describe('the composer', () => {
 	test('says by how much a message is too long', async () => {
 		await renderThread();
 
-		await typeText('a'.repeat(1002));
+		await typeText('Message', 'a'.repeat(1002));
 
 		expect(screen.getByText('Too long by 2 characters')).toBeOnTheScreen();
 		expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -212,7 +210,7 @@ describe('the composer', () => {
 
 	test('keeps its draft across a relaunch', async () => {
 		const { relaunch } = await renderThread();
-		await typeText('Half a thought');
+		await typeText('Message', 'Half a thought');
 
 		await relaunch();
 
@@ -309,7 +307,7 @@ describe('after a removal', () => {
 		const { fakes, server, storage } = await renderThread();
 		server.routes[sendRoute] = refuseWith(500, 'internal_error');
 		await sendText('Queued secret');
-		await typeText('Draft secret');
+		await typeText('Message', 'Draft secret');
 		await act(() => fakes.background.triggerWake());
 
 		await removeFriend(server);

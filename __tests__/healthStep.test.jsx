@@ -1,9 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { METRICS } from '@/constants/metrics';
+import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openHealthStep(beforeLaunch) {
 	const app = await renderApp({ profile: { isOnboarded: false }, beforeLaunch });

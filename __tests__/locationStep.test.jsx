@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openLocationStep(beforeLaunch) {
 	const app = await renderApp({ profile: { isOnboarded: false }, beforeLaunch });

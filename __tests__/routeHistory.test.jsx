@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/constants/time';
 import { buildProfile } from '@/jest/builders';
 import { createErrorResponse } from '@/jest/fakeServer';
+import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
 
 const POINTS = [
@@ -23,7 +24,6 @@ function buildRoute(id, destName) {
 }
 
 const PARK_ROUTE = buildRoute('park', 'Riverside Park');
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const findRecordingSwitch = (isChecked) =>
 	screen.findByRole('switch', { name: 'Record my routes', checked: isChecked });
 

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { MINUTE_MS } from '@/constants/time';
 import { buildFriend, USER_ID } from '@/jest/builders';
 import { createErrorResponse } from '@/jest/fakeServer';
+import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
 import { buildTrip } from '@/jest/tripBuilders';
 
@@ -16,7 +17,6 @@ const MODES = [
 ];
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 
 function renderStartTrip({ permission = 'always', routes, ...options } = {}) {
 	let trip;

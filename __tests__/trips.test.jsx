@@ -1,13 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/constants/time';
 import { buildFriend, NOTHING_SHARED, USER_ID } from '@/jest/builders';
 import { createErrorResponse } from '@/jest/fakeServer';
+import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
 import { buildTraveller, buildTrip } from '@/jest/tripBuilders';
 
 const leavePending = () => new Promise(() => {});
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const waitForRemoval = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 describe('a followed trip', () => {
