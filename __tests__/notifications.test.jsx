@@ -151,3 +151,43 @@ describe('a presented notification is dismissed', () => {
 		await waitFor(() => expect(fakes.push.listPresented()).toEqual([]));
 	});
 });
+
+test('a response in flight leaves no notification of a person who was just blocked', async () => {
+	const { fakes, server } = await renderPhone();
+	await triggerWake(fakes);
+	server.routes['GET /notifications'] = async () => {
+		await server.emitEvent('friend:removed', { friendId: friend.id });
+		return { notifications: [notification] };
+	};
+
+	await triggerWake(fakes);
+
+	await waitFor(() => expect(fakes.push.listPresented()).toEqual([]));
+});
+
+test('a notification that is being presented at sign-out is dismissed', async () => {
+	const { fakes, server } = await renderPhone();
+	await triggerWake(fakes);
+	const { present } = fakes.push;
+	let finishPresenting;
+	fakes.push.present = () =>
+		new Promise((resolve) => {
+			finishPresenting = () => resolve(present(notification));
+		});
+	await server.emitEvent('notification:new', notification);
+	await act(async () => server.revokeSession());
+
+	await act(async () => finishPresenting());
+
+	await waitFor(() => expect(fakes.push.listPresented()).toEqual([]));
+});
+
+test('six overlapping wake-ups share the request for pending notifications', async () => {
+	const { fakes, server } = await renderPhone();
+	await triggerWake(fakes);
+	server.routes['GET /notifications'] = jest.fn(() => ({ notifications: [] }));
+
+	await act(() => Promise.all(Array.from({ length: 6 }, fakes.background.triggerWake)));
+
+	expect(server.routes['GET /notifications']).toHaveBeenCalledTimes(1);
+});

@@ -22,7 +22,14 @@ export async function connectNotifications(account) {
 
 	const dismissMatching = (predicate) => push.dismissMatching(predicate).catch(console.warn);
 	const dismissChat = (friendId) => dismissMatching((other) => isAboutChat(other, friendId));
-	const dismissPerson = (userId) => dismissMatching(({ actorId }) => actorId === userId);
+
+	async function dismissPerson(userId) {
+		const isFromPerson = ({ actorId }) => actorId === userId;
+		await dismissMatching(isFromPerson);
+		// A response in flight can still hold a notification from before the removal.
+		await pushService.waitForFetch();
+		await dismissMatching(isFromPerson);
+	}
 
 	async function readPermission() {
 		store.setState({ permission: await push.getPermission() });
@@ -58,7 +65,10 @@ export async function connectNotifications(account) {
 	onWake(readPermission);
 	onWake(registerInstallation);
 	onWake(pushService.fetchPending);
-	onClose(() => dismissMatching(() => true));
+	onClose(async () => {
+		await pushService.waitForDeliveries();
+		await dismissMatching(() => true);
+	});
 
 	return {
 		/** Holds `permission`: "granted", "denied" or "undetermined", once the first wake-up reads it. */

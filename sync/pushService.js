@@ -1,3 +1,4 @@
+import { createSerialTask } from './serialTask';
 import { createPersistedStore } from '@/stores/persistedStore';
 
 // The server returns at most 100 pending notifications.
@@ -11,6 +12,7 @@ export async function createPushService({ api, storage }) {
 	const store = createPersistedStore(storage, 'push', { receivedIds: [] });
 	const listeners = new Set();
 	let lastDelivery = store.ready;
+	let lastFetch;
 
 	async function deliverOnce(notification) {
 		const { receivedIds } = store.getState();
@@ -35,6 +37,14 @@ export async function createPushService({ api, storage }) {
 		await api.acknowledgeNotifications({ ids: notifications.map(({ id }) => id) });
 	}
 
+	// Wake-ups can overlap: HealthKit starts one for each metric.
+	const fetchPending = createSerialTask(() => {
+		const request = api.listPendingNotifications();
+		const deliveries = request.then(({ notifications }) => receiveNotifications(notifications));
+		lastFetch = Promise.allSettled([deliveries]);
+		return deliveries;
+	});
+
 	await store.ready;
 	return {
 		registerDevice: (token, platform) => api.registerDevice({ pushToken: token, platform }),
@@ -44,9 +54,10 @@ export async function createPushService({ api, storage }) {
 			return () => listeners.delete(listener);
 		},
 		receiveNotifications,
-		async fetchPending() {
-			const { notifications } = await api.listPendingNotifications();
-			await receiveNotifications(notifications);
-		},
+		fetchPending,
+		/** Resolves once the notifications received so far have reached the listeners. */
+		waitForDeliveries: () => lastDelivery,
+		/** Like `waitForDeliveries`, and also for those of a request in flight. */
+		waitForFetch: () => Promise.all([lastFetch, lastDelivery]),
 	};
 }
