@@ -4,15 +4,15 @@ import { METRICS } from '@/constants/metrics';
 import { MINUTE_MS } from '@/constants/time';
 import { USER_ID } from '@/jest/builders';
 import { enableHealthImport, listUploadedReadings } from '@/jest/health';
+import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
-import { getLocalDate } from '@/lib/healthSamples';
+import { getLocalDate } from '@/lib/time';
 
 const routes = { 'POST /readings': { rejected: [] } };
 
 const renderHealthData = (beforeLaunch) =>
 	renderApp({ path: '/health-data', routes, beforeLaunch });
 const findSwitch = (name) => screen.findByRole('switch', { name });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function waitForUpload(server, reading) {
 	return waitFor(() =>

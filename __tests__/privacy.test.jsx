@@ -164,6 +164,12 @@ describe('the export', () => {
 		await waitFor(() => expect(fakes.files.listSharedFileNames()).toHaveLength(1));
 	});
 
+	test('does not read as offline when the disk is full', async () => {
+		await exportData({ [EXPORT_ROUTE]: () => Promise.reject(new Error('No space left')) });
+
+		expect(await screen.findByText(/Check your connection and free space/)).toBeOnTheScreen();
+	});
+
 	test('explains the rate limit', async () => {
 		await exportData({
 			[EXPORT_ROUTE]: () => Promise.reject(createErrorResponse(429, 'rate_limited')),
@@ -208,4 +214,20 @@ describe.each([
 		await screen.findByText(/Something went wrong/);
 		expect(await getQueuedUpload()).not.toBeNull();
 	});
+});
+
+test('deleting the location history forgets the recent destinations', async () => {
+	const key = `account:${USER_ID}:trips`;
+	const state = { recentDestinations: [{ name: 'Clinic', lat: 43.6, lng: -79.4, kind: 'pin' }] };
+	const { storage } = await renderApp({
+		path: '/your-data',
+		routes: { 'DELETE /me/locations': {} },
+		beforeLaunch: (fakes) => fakes.storage.setItem(key, JSON.stringify({ state, version: 1 })),
+	});
+
+	await pressButton(/Delete location history/);
+	await pressButton('Delete');
+
+	await screen.findByText('Your location history was deleted');
+	expect(await storage.getItem(key)).not.toContain('Clinic');
 });

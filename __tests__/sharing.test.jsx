@@ -26,7 +26,7 @@ async function openSharing(friendFields, options) {
 	});
 	await screen.findByText('What Maya sees right now');
 	const listChanges = () => app.server.listRequests(route).map(({ body }) => body);
-	return { ...app, listChanges, route };
+	return { ...app, friend, listChanges, route };
 }
 
 const getSwitch = (name) => screen.getByRole('switch', { name });
@@ -44,6 +44,40 @@ test('the card shows the heart rate that the friend sees', async () => {
 	await openSharing({ policy: { heartRate: true } });
 
 	expect(await screen.findByLabelText('66 bpm · 5 min ago')).toBeOnTheScreen();
+});
+
+test('the card does not deny a heart rate that only a friend with Plus can see', async () => {
+	await openSharing(
+		{ policy: { heartRate: true }, historyDays: 90 },
+		{
+			routes: { [`GET /users/${USER_ID}/readings/latest`]: { today: '2026-03-03', readings: [] } },
+		},
+	);
+
+	expect(await screen.findByText('Latest heart rate')).toBeOnTheScreen();
+});
+
+test('a change on another device shows without a refetch', async () => {
+	const { friend, server } = await openSharing();
+	server.routes['GET /circle'] = () => new Promise(() => {});
+	const policy = { ...friend.policy, vitals: true, updatedAt: 2 };
+
+	await server.emitEvent('sharing:changed', { friendId: friend.id, policy });
+
+	await waitFor(() => expect(getSwitch('Vitals')).toBeChecked());
+});
+
+test('a queued restriction is still sent after the friend is suspended', async () => {
+	const { fakes, friend, route, server } = await openSharing({ policy: { vitals: true } });
+	server.routes[route] = () => Promise.reject(createErrorResponse(503, 'unavailable'));
+	fireEvent.press(getSwitch('Vitals'));
+	await screen.findByText('Not saved yet');
+	await server.emitEvent('friend:removed', { friendId: friend.id });
+	server.routes[route] = jest.fn(() => friend.policy);
+
+	await act(() => fakes.background.triggerWake());
+
+	expect(server.routes[route]).toHaveBeenCalledTimes(1);
 });
 
 test('the card hides a shared type while sharing is paused', async () => {

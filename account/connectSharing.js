@@ -1,7 +1,7 @@
 import { getCachedFriends } from '@/queries/circle';
 import { PROFILE_KEY } from '@/queries/profile';
 import { subscribeToQueryData } from '@/queries/queryClient';
-import { sendPolicyChange } from '@/queries/sharing';
+import { applyOwnPolicy, sendPolicyChange } from '@/queries/sharing';
 import { applyQueuedPause, sendSharingPause } from '@/queries/sharingPause';
 import { createSharingChanges } from '@/sync/sharingChanges';
 
@@ -16,9 +16,7 @@ export function connectSharing(account) {
 	applyQueuedPause(account);
 	subscribeToQueryData(queryClient, PROFILE_KEY, () => applyQueuedPause(account));
 
-	events.on('friend:removed', ({ friendId }) =>
-		outbox.discard(({ kind, payload }) => kind === 'sharing' && payload.friendId === friendId),
-	);
+	events.on('sharing:changed', (event) => applyOwnPolicy(queryClient, event));
 
 	return createSharingChanges({
 		outbox,

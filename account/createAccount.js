@@ -12,7 +12,8 @@ import { connectTrips } from './connectTrips';
 import { connectWatch } from './connectWatch';
 import { connectWidgets } from './connectWidgets';
 import { showErrorToast } from '@/lib/toast';
-import { createCachePersistence, createQueryClient } from '@/queries/queryClient';
+import { createCachePersistence } from '@/queries/cachePersistence';
+import { createQueryClient } from '@/queries/queryClient';
 import { createOutbox } from '@/sync/outbox';
 
 /** Runs all `handlers`; one that fails does not stop the others. */
@@ -23,13 +24,34 @@ async function runHandlers(handlers) {
 	}
 }
 
+async function connectFeatures(account, { restoreCache, saveOnChange }) {
+	const { events, outbox, queryClient } = account;
+	connectCircle(account);
+	// An unreadable cache is deleted by the library, and the account opens without it.
+	await Promise.all([restoreCache().catch(console.warn), outbox.ready]);
+	queryClient.invalidateQueries({ refetchType: 'none' });
+	account.onClose(saveOnChange());
+	events.emit('resume');
+
+	account.sharing = connectSharing(account);
+	connectReadings(account);
+	account.messages = await connectMessages(account);
+	account.trips = await connectTrips(account);
+	account.health = await connectHealth(account);
+	account.watch = await connectWatch(account);
+	account.location = await connectLocation(account);
+	account.notifications = await connectNotifications(account);
+	account.billing = await connectBilling(account);
+	account.widgets = await connectWidgets(account);
+	events.emit('open');
+}
+
 /**
  * Creates everything that belongs to one user, without React, so background tasks can use it.
  *
- * `events` carries the server's socket events by their names, and four of the app's own:
+ * `events` carries the server's socket events by their names, and three of the app's own:
  * - `open`: every feature is connected.
  * - `resume`: a wake-up is about to start. Listeners run synchronously.
- * - `connect`: the socket has connected, and events may have been missed.
  * - `idle`: a wake-up has finished. It waits for the promises of the listeners.
  */
 export async function createAccount({ userId, api, adapters, storage, connection }) {
@@ -72,23 +94,12 @@ export async function createAccount({ userId, api, adapters, storage, connection
 		},
 	};
 
-	connectCircle(account);
-	// An unreadable cache is deleted by the library, and the account opens without it.
-	await Promise.all([restoreCache().catch(console.warn), outbox.ready]);
-	queryClient.invalidateQueries({ refetchType: 'none' });
-	account.onClose(saveOnChange());
-	events.emit('resume');
-
-	account.sharing = connectSharing(account);
-	connectReadings(account);
-	account.messages = await connectMessages(account);
-	account.trips = await connectTrips(account);
-	account.health = await connectHealth(account);
-	account.watch = await connectWatch(account);
-	account.location = await connectLocation(account);
-	account.notifications = await connectNotifications(account);
-	account.billing = await connectBilling(account);
-	account.widgets = await connectWidgets(account);
-	events.emit('open');
+	try {
+		await connectFeatures(account, { restoreCache, saveOnChange });
+	} catch (error) {
+		// Otherwise a second attempt would run beside this one's outbox and listeners.
+		await account.close();
+		throw error;
+	}
 	return account;
 }

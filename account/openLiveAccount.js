@@ -2,7 +2,11 @@ import { createAccount } from './createAccount';
 import { createAuthorizedClient } from '@/api/client';
 import { createApi } from '@/api/createApi';
 import { createSocket } from '@/api/socket';
+import { SECOND_MS } from '@/constants/time';
+import { refetchProfile } from '@/queries/profile';
 import { createAccountStorage } from '@/stores/accountStorage';
+
+const PROBE_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Opens the account of the signed-in user, on the real server and this phone's storage. */
 export async function openLiveAccount({ userId, adapters, connection, credentials, sendRequest }) {
@@ -19,11 +23,12 @@ export async function openLiveAccount({ userId, adapters, connection, credential
 		credentials,
 		onEvent: (name, payload) => account.events.emit(name, payload),
 		onUnreachable: () => connection.setState({ isServerReachable: false }),
-		onConnect() {
+		async onConnect() {
 			connection.setState({ isServerReachable: true });
-			// Events were missed while disconnected, so whatever is cached may be outdated.
+			// Events were missed while disconnected, so the cache and any response in flight may be
+			// outdated. Invalidation alone would keep the first request of a query.
+			await account.queryClient.cancelQueries();
 			account.queryClient.invalidateQueries();
-			account.events.emit('connect');
 			account.wake();
 		},
 	});
@@ -39,7 +44,13 @@ export async function openLiveAccount({ userId, adapters, connection, credential
 		const unsubscribe = connection.subscribe((state, previous) => {
 			if (state.hasNetwork !== previous.hasNetwork) followNetwork(state);
 		});
+		// A request can fail while the socket stays connected, and then nothing else would recheck.
+		const probeTimer = setInterval(() => {
+			const { hasNetwork, isServerReachable } = connection.getState();
+			if (hasNetwork && !isServerReachable) refetchProfile(account.queryClient);
+		}, PROBE_INTERVAL_MS);
 		return () => {
+			clearInterval(probeTimer);
 			unsubscribe();
 			socket.close();
 		};

@@ -3,7 +3,7 @@ import { create } from 'axios';
 import { SECOND_MS } from '@/constants/time';
 import { ApiError } from '@/lib/errors';
 
-export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 function convertError({ code, response }) {
 	if (response) {
@@ -30,6 +30,7 @@ export function createPublicClient({ serverUrl, hasNetwork, onReachabilityChange
 			onReachabilityChange(true);
 			return response.data;
 		} catch (axiosError) {
+			if (axiosError instanceof ApiError) throw axiosError;
 			const error = convertError(axiosError);
 			onReachabilityChange(error.code !== 'offline');
 			throw error;

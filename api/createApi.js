@@ -7,7 +7,6 @@ import { createNotificationsApi } from './notifications';
 import { createPersonalDataApi } from './personalData';
 import { createProfileApi } from './profile';
 import { createReadingsApi } from './readings';
-import { createReadingUploadsApi } from './readingUploads';
 import { createRoutesApi } from './routes';
 import { createSafetyApi } from './safety';
 import { createSessionsApi } from './sessions';
@@ -26,7 +25,6 @@ export function createApi(sendRequest) {
 		...createPersonalDataApi(sendRequest),
 		...createProfileApi(sendRequest),
 		...createReadingsApi(sendRequest),
-		...createReadingUploadsApi(sendRequest),
 		...createRoutesApi(sendRequest),
 		...createSafetyApi(sendRequest),
 		...createSessionsApi(sendRequest),

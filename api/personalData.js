@@ -1,5 +1,7 @@
 import { AxiosError } from 'axios';
 
+import { ApiError } from '@/lib/errors';
+
 /**
  * Builds an axios adapter that leaves the transfer to `downloadFile`, which streams it to disk and
  * has no overall timeout. The request keeps the client's access token and its refresh after a 401.
@@ -9,6 +11,9 @@ function createDownloadAdapter(downloadFile) {
 		const { status, uri } = await downloadFile({
 			url: config.baseURL + config.url,
 			headers: { Authorization: config.headers.Authorization },
+		}).catch((error) => {
+			// The transfer does not tell a lost connection from a full disk.
+			throw new ApiError('download_failed', undefined, error.message);
 		});
 		if (uri) return { config, status, data: { uri } };
 		// A failed download reports its status, but not its body.

@@ -14,25 +14,28 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { AppTheme } from '@/components/shell/AppTheme';
+import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { useApp } from '@/hooks/useApp';
 
-export { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+export { ErrorBoundary };
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
-	const { account } = useStore(useApp().accounts.store);
+	const { accounts } = useApp();
+	const { account, hasFailed } = useStore(accounts.store);
 	const [areFontsLoaded, fontError] = useFonts(FONTS);
-	const isReady = account !== undefined && (areFontsLoaded || Boolean(fontError));
+	const isReady = (account !== undefined || hasFailed) && (areFontsLoaded || Boolean(fontError));
 
 	useEffect(() => {
 		if (isReady) SplashScreen.hide();
 	}, [isReady]);
 
 	if (!isReady) return null;
+	if (hasFailed) return <ErrorBoundary retry={accounts.loadAccount} />;
 	return (
 		<GestureHandlerRootView style={{ flex: 1 }}>
 			<KeyboardProvider>

@@ -2,6 +2,8 @@
 export const ERROR_MESSAGES = {
 	offline: 'You’re offline. Check your connection and try again.',
 	timeout: 'That took too long. Please try again.',
+	download_failed:
+		'The download didn’t finish. Check your connection and free space, then try again.',
 	rate_limited: 'Too many tries. Please wait a little and try again.',
 	account_suspended: 'This account is suspended. Contact us if you think that’s a mistake.',
 	mail_unavailable: 'We couldn’t send your code. Please try again in a moment.',

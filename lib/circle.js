@@ -1,5 +1,6 @@
 /** @typedef {import('@/api/schema').components['schemas']['Circle.Friend']} Friend */
 
+import { getTripExpiry } from './trips';
 import { SHARING_TYPES, TIMED_SHARING_TYPES } from '@/constants/sharing';
 
 /**
@@ -40,20 +41,22 @@ function expireSharing(sharing, now) {
 	return { ...sharing, ...Object.fromEntries(changes) };
 }
 
-/** Ends the timed sharing and the status of `friend` that are over at `now`. */
+/** Ends the timed sharing, the status and the trip of `friend` that are over at `now`. */
 export function applyExpiry(friend, now) {
 	return removeUnsharedData({
 		...friend,
 		access: expireSharing(friend.access, now),
 		policy: expireSharing(friend.policy, now),
 		status: friend.status?.expiresAt > now ? friend.status : undefined,
+		trip: friend.trip && getTripExpiry(friend.trip) > now ? friend.trip : undefined,
 	});
 }
 
 /** Returns the earliest instant at which `applyExpiry` changes one of `friends`, or Infinity. */
 export function findNextExpiry(friends) {
-	const instants = friends.flatMap(({ access, policy, status }) => [
+	const instants = friends.flatMap(({ access, policy, status, trip }) => [
 		status?.expiresAt,
+		trip && getTripExpiry(trip),
 		...TIMED_SHARING_TYPES.flatMap((type) => [access[`${type}EndsAt`], policy[`${type}EndsAt`]]),
 	]);
 	return Math.min(...instants.filter(Boolean));
@@ -61,12 +64,16 @@ export function findNextExpiry(friends) {
 
 const nameCollator = new Intl.Collator();
 
+export function compareNames(first, second) {
+	return nameCollator.compare(first.displayName, second.displayName);
+}
+
 /** Orders friends on a trip first, then by name. */
 export function sortFriends(friends) {
 	return [...friends].sort(
 		(first, second) =>
 			Boolean(second.trip) - Boolean(first.trip) ||
-			nameCollator.compare(first.displayName, second.displayName) ||
+			compareNames(first, second) ||
 			nameCollator.compare(first.id, second.id),
 	);
 }

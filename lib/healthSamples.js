@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import { getLocalDate } from './time';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 
 /**
@@ -16,11 +16,6 @@ import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 
 /** Sleep that resumes within this gap belongs to the same night. */
 const MAX_SLEEP_GAP_MS = 2 * HOUR_MS;
-
-/** Returns the date of `instant` in the phone's time zone, as "2027-01-31". */
-export function getLocalDate(instant) {
-	return formatISO(instant, { representation: 'date' });
-}
 
 /** Returns the instants that bound `localDate`. `endAt` is exclusive. */
 export function getDayRange(localDate) {

@@ -1,15 +1,14 @@
 /** @typedef {{ lat: number, lng: number, accuracyM: number, recordedAt: number }} Point */
 
 import { getDistanceM } from './geo';
-import { ARRIVAL_RADIUS_M, getDestination } from './trips';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { ARRIVAL_RADIUS_M, getDestination, getTripExpiry } from './trips';
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 
 const MAX_ACCURACY_M = 500;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MIN_MOVE_M = 100;
 const ARRIVAL_INTERVAL_MS = 10 * SECOND_MS;
 const TRIP_INTERVAL_MS = 5 * MINUTE_MS;
-const MAX_TRIP_DURATION_MS = 12 * HOUR_MS;
 
 export function isPermissionGranted(permission) {
 	return permission === 'whileUsing' || permission === 'always';
@@ -57,8 +56,7 @@ export function getLocationDemand({ friends, profile, trip, settings, unsentItem
 		.map(({ friendId }) => friendId);
 	const isViewer = ({ id, policy }) =>
 		policy.location && (policy.locationEndsAt ?? Infinity) > now && !stoppedFriendIds.includes(id);
-	// The server expires a trip, which an offline phone does not learn.
-	const isTripActive = trip && now < trip.startedAt + MAX_TRIP_DURATION_MS;
+	const isTripActive = trip && now < getTripExpiry(trip);
 
 	return {
 		viewers: isPaused ? [] : friends.filter(isViewer),

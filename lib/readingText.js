@@ -1,4 +1,4 @@
-import { formatAge, isReadingStale } from './time';
+import { formatAge, getLocalDate, isReadingStale } from './time';
 
 const MINUTES_PER_HOUR = 60;
 const numberFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
@@ -29,12 +29,14 @@ export function formatValueParts(parts) {
 }
 
 /** Returns `{ parts, caption, isStale }` for the latest `measurement` of a metric with `unit`. */
-export function describeMeasurement({ values, measuredAt, isToday }, unit, now) {
+export function describeMeasurement({ values, measuredAt, isToday, fetchDate }, unit, now) {
 	const isStale = isReadingStale(measuredAt, now);
 	const age = formatAge(measuredAt, now);
 	const dayName = isToday ? 'today' : 'yesterday';
+	// `isToday` is the server's answer on `fetchDate`, and may be wrong after midnight.
+	const isDayKnown = !isStale && fetchDate === getLocalDate(now);
 	return {
-		parts: buildValueParts(values, unit === 'steps' && !isStale ? dayName : unit),
+		parts: buildValueParts(values, unit === 'steps' && isDayKnown ? dayName : unit),
 		caption: isStale ? `last reading · ${age}` : `measured ${age}`,
 		isStale,
 	};

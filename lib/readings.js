@@ -31,16 +31,17 @@ export function mergeReading(latest, reading) {
 	const current = latest.readings.find(({ type }) => type === reading.type);
 	if (current?.measuredAt > reading.measuredAt) return latest;
 	return {
+		...latest,
 		today: reading.localDate > latest.today ? reading.localDate : latest.today,
 		readings: [...latest.readings.filter((other) => other !== current), reading],
 	};
 }
 
 /**
- * Returns the latest `{ values, measuredAt, isToday }` of `metric`, or undefined without one.
+ * Returns the latest `{ values, measuredAt, isToday, fetchDate }` of `metric`, or undefined.
  * `values` has two items for `bp`, whose halves count only with an equal `measuredAt`.
  */
-function findMeasurement({ today, readings }, metric) {
+function findMeasurement({ today, readings, fetchDate }, metric) {
 	const types = metric === 'bp' ? PRESSURE_TYPES : [metric];
 	const parts = types.map((type) => readings.find((reading) => reading.type === type));
 	if (!parts.every((part) => part && part.measuredAt === parts[0].measuredAt)) return undefined;
@@ -48,6 +49,7 @@ function findMeasurement({ today, readings }, metric) {
 		values: parts.map(({ value }) => value),
 		measuredAt: parts[0].measuredAt,
 		isToday: parts[0].localDate === today,
+		fetchDate,
 	};
 }
 

@@ -1,3 +1,4 @@
+import { formatISO } from 'date-fns/formatISO';
 import { getCalendars } from 'expo-localization';
 
 import { formatCount } from './text';
@@ -15,6 +16,11 @@ export function formatAge(instant, now) {
 /** Tells whether a reading is over 24 hours old, and so is shown greyed as "last reading". */
 export function isReadingStale(measuredAt, now) {
 	return now - measuredAt > DAY_MS;
+}
+
+/** Returns the date of `instant` in the phone's time zone, as "2027-01-31". */
+export function getLocalDate(instant) {
+	return formatISO(instant, { representation: 'date' });
 }
 
 const uses24HourClock = getCalendars()[0].uses24hourClock;

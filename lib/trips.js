@@ -1,11 +1,12 @@
 /** @typedef {import('@/api/schema').components['schemas']['FollowedTrip']} Trip */
 
 import { formatClockTime } from './time';
-import { MINUTE_MS } from '@/constants/time';
+import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 
 /** The server refuses a destination within this distance, and counts it as an arrival. */
 export const ARRIVAL_RADIUS_M = 100;
 
+const MAX_TRIP_DURATION_MS = 12 * HOUR_MS;
 // The server refreshes an ETA every 5 minutes, so a trip that is on time can pass it by that much.
 const LATE_THRESHOLD_MS = 5 * MINUTE_MS;
 // A phone on a trip uploads every 5 minutes, so this is two missed uploads.
@@ -30,6 +31,11 @@ export function formatTravelTime(durationMs) {
 /** @param {Trip} trip */
 export function getDestination(trip) {
 	return { lat: trip.destLat, lng: trip.destLng };
+}
+
+/** Returns the instant at which the server expires `trip`, which an offline phone is not told. */
+export function getTripExpiry(trip) {
+	return trip.startedAt + MAX_TRIP_DURATION_MS;
 }
 
 /** Returns the covered fraction of `trip`, from 0 to 1. */

@@ -3,17 +3,14 @@ import { removeUnsharedData } from './circle';
 import { formatFriendDistance } from './distance';
 import { formatDistance, getBounds, getDistanceM } from './geo';
 import { getInitial } from './text';
-import { isTripLate, getTripProgress, TRAVEL_PHRASES } from './trips';
+import { getTripExpiry, getTripProgress, isTripLate, TRAVEL_PHRASES } from './trips';
 import { RANGE_DAYS } from '@/constants/metrics';
-import { DAY_MS, HOUR_MS } from '@/constants/time';
+import { DAY_MS } from '@/constants/time';
 
 export const APP_URL = 'nearbeat://';
 
 /** What the widgets show while nobody is signed in. */
 export const EMPTY_SNAPSHOT = { friends: [], pins: [], trips: [] };
-
-// The server expires a trip after this time.
-const MAX_TRIP_DURATION_MS = 12 * HOUR_MS;
 
 // One friend far away would push the pins of the friends in town on top of each other.
 const LOCAL_RADIUS_M = 50_000;
@@ -49,8 +46,6 @@ function buildDistance(location, position) {
 	const [, value = text, unit = ''] = text.match(/^(.+) (m|km|ft|mi)$/) ?? [];
 	return { text, value, unit };
 }
-
-const getTripExpiry = (trip) => trip.startedAt + MAX_TRIP_DURATION_MS;
 
 /** A location lasts while the sharing or a trip allows it, and at most 24 hours. */
 function getLocationExpiry(friend) {

@@ -1,10 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { updateQueryData } from './cacheUpdates';
+import { replaceQueryData, updateQueryData } from './cacheUpdates';
 import { useAccount } from '@/hooks/useAccount';
 import { getLastSequence, sortChats } from '@/lib/chats';
-
-export { useRecentMessages } from './threads';
 
 const CHATS_KEY = ['chats'];
 
@@ -47,8 +45,7 @@ export function clearUnreadCount(queryClient, friendId, sequence) {
 
 /** Drops the chat with `friendId` at once, and discards any response that was requested before. */
 export async function removeCachedChat(queryClient, friendId) {
-	await queryClient.cancelQueries({ queryKey: CHATS_KEY });
-	queryClient.setQueryData(CHATS_KEY, (chats) =>
+	await replaceQueryData(queryClient, CHATS_KEY, (chats) =>
 		chats?.filter(({ friend }) => friend.id !== friendId),
 	);
 	refetchChats(queryClient);

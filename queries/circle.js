@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { replaceQueryData, updateQueryData } from './cacheUpdates';
 import { useAccount } from '@/hooks/useAccount';
 import { applyExpiry, intersectAccess, removeUnsharedData, sortFriends } from '@/lib/circle';
-import { updateQueryData } from './cacheUpdates';
 
 export const CIRCLE_KEY = ['circle'];
 
@@ -62,8 +62,7 @@ export function updateCachedFriend(queryClient, friendId, getChanges) {
 
 /** Applies `updateFriends`, discards any response that was requested before, and refetches. */
 async function revokeFromCircle(queryClient, updateFriends) {
-	await queryClient.cancelQueries({ queryKey: CIRCLE_KEY });
-	queryClient.setQueryData(CIRCLE_KEY, (friends) => friends && updateFriends(friends));
+	await replaceQueryData(queryClient, CIRCLE_KEY, (friends) => friends && updateFriends(friends));
 	refetchCircle(queryClient);
 }
 

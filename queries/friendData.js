@@ -17,6 +17,10 @@ export function buildFriendKey(friendId, scope, ...rest) {
 	return [ROOT_KEY, friendId, scope, ...rest];
 }
 
+export function isFriendKey(queryKey) {
+	return queryKey[0] === ROOT_KEY;
+}
+
 export function purgeFriendData(queryClient, friends) {
 	const friendsById = new Map(friends.map((friend) => [friend.id, friend]));
 	queryClient.removeQueries({

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { replaceQueryData } from './cacheUpdates';
 import { useAccount } from '@/hooks/useAccount';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { waitUntilSent } from '@/sync/sharingChanges';
@@ -19,8 +20,7 @@ export function useRouteRecording() {
 
 export async function sendLocationSettings({ api, queryClient }, change) {
 	const settings = await api.updateLocationSettings(change);
-	await queryClient.cancelQueries({ queryKey: LOCATION_SETTINGS_KEY });
-	queryClient.setQueryData(LOCATION_SETTINGS_KEY, settings);
+	await replaceQueryData(queryClient, LOCATION_SETTINGS_KEY, settings);
 }
 
 /** Stopping is queued, so it also works offline. Starting needs a connection. */

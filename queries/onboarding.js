@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { replaceQueryData } from './cacheUpdates';
 import { PROFILE_KEY, useProfile } from './profile';
 import { useAccount } from '@/hooks/useAccount';
 import { useApp } from '@/hooks/useApp';
@@ -20,8 +21,7 @@ export function useFinishOnboarding() {
 		async mutationFn() {
 			if (!isOnboarded) {
 				const profile = await api.updateProfile({ isOnboarded: true });
-				await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
-				queryClient.setQueryData(PROFILE_KEY, profile);
+				await replaceQueryData(queryClient, PROFILE_KEY, profile);
 			}
 			await preferences.setState({ pendingSetupUserId: null });
 		},

@@ -42,12 +42,13 @@ export function useDeleteHealthHistory() {
 }
 
 export function useDeleteLocationHistory() {
-	const { api, outbox, queryClient } = useAccount();
+	const { api, outbox, queryClient, trips } = useAccount();
 	return useMutation({
 		async mutationFn() {
 			await api.deleteLocationHistory();
 			await outbox.discard(({ kind }) => kind === 'locations');
 			await removeRoutes(queryClient);
+			await trips.store.setState({ recentDestinations: [] });
 		},
 	});
 }

@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { replaceQueryData, updateQueryData } from './cacheUpdates';
 import { refetchCircle, updateCachedFriend } from './circle';
 import { buildFriendKey } from './friendData';
 import { refetchProfile } from './profile';
 import { METRICS } from '@/constants/metrics';
 import { useAccount } from '@/hooks/useAccount';
 import { getMetric, getSharingType, mergeReading } from '@/lib/readings';
+import { getLocalDate } from '@/lib/time';
 
 export const OWN_READINGS_KEY = ['readings', 'latest'];
 const OWN_HISTORY_KEY = ['readings', 'history'];
@@ -21,8 +23,12 @@ function buildHistoryKey({ userId }, ownerId, metric) {
 		: buildFriendKey(ownerId, getSharingType(metric), 'history', metric);
 }
 
+async function fetchLatestReadings(api, ownerId) {
+	return { ...(await api.getLatestReadings(ownerId)), fetchDate: getLocalDate(Date.now()) };
+}
+
 export function buildOwnLatestReadingsQuery({ api, userId }) {
-	return { queryKey: OWN_READINGS_KEY, queryFn: () => api.getLatestReadings(userId) };
+	return { queryKey: OWN_READINGS_KEY, queryFn: () => fetchLatestReadings(api, userId) };
 }
 
 // A friend's heart rate is revoked separately from the vitals, so only the circle caches it.
@@ -30,13 +36,16 @@ function buildFriendVitalsQuery(account, friendId) {
 	return {
 		queryKey: buildLatestKey(account, friendId),
 		async queryFn() {
-			const { today, readings } = await account.api.getLatestReadings(friendId);
-			return { today, readings: readings.filter(({ type }) => type !== 'hr') };
+			const latest = await fetchLatestReadings(account.api, friendId);
+			return { ...latest, readings: latest.readings.filter(({ type }) => type !== 'hr') };
 		},
 	};
 }
 
-/** The query's data is `{ today, readings }`. For a friend it omits `hr`, which the circle has. */
+/**
+ * The query's data is `{ today, readings, fetchDate }`: `fetchDate` is the phone's date when `today`
+ * was the owner's. For a friend it omits `hr`, which the circle has.
+ */
 export function useLatestReadings(ownerId, options) {
 	const account = useAccount();
 	const query =
@@ -96,19 +105,6 @@ export function useRefreshReadings(ownerId) {
 		]);
 }
 
-/** Merges `reading` into a cached list, and again into the result of a request in flight. */
-function updateLatestReadings(queryClient, queryKey, reading) {
-	const query = queryClient.getQueryCache().find({ queryKey });
-	// Setting data marks a query as fresh, so an invalidated query is invalidated again.
-	function applyReading() {
-		const isInvalidated = queryClient.getQueryState(queryKey)?.isInvalidated;
-		queryClient.setQueryData(queryKey, (latest) => latest && mergeReading(latest, reading));
-		if (isInvalidated) queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-	}
-	applyReading();
-	if (query?.state.fetchStatus === 'fetching') query.fetch().then(applyReading, () => {});
-}
-
 /** Applies `reading:new`. It never creates a query, so it cannot restore revoked data. */
 export function applyNewReading(account, { friendId: ownerId, ...reading }) {
 	const { queryClient, userId } = account;
@@ -118,7 +114,9 @@ export function applyNewReading(account, { friendId: ownerId, ...reading }) {
 			heartRate?.measuredAt > measuredAt ? {} : { heartRate: { value, measuredAt } },
 		);
 	} else {
-		updateLatestReadings(queryClient, buildLatestKey(account, ownerId), reading);
+		updateQueryData(queryClient, buildLatestKey(account, ownerId), (latest) =>
+			mergeReading(latest, reading),
+		);
 	}
 	invalidateHistory(account, ownerId, [getMetric(type)]);
 }
@@ -143,7 +141,10 @@ export function removeLockedReadings(account, ownerId) {
 
 /** Empties the user's own readings and charts, after their deletion on the server. */
 export async function removeOwnReadings(queryClient) {
-	await queryClient.cancelQueries({ queryKey: OWN_READINGS_KEY });
-	queryClient.setQueryData(OWN_READINGS_KEY, (latest) => latest && { ...latest, readings: [] });
+	await replaceQueryData(
+		queryClient,
+		OWN_READINGS_KEY,
+		(latest) => latest && { ...latest, readings: [] },
+	);
 	await queryClient.resetQueries({ queryKey: OWN_HISTORY_KEY });
 }

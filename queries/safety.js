@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { replaceQueryData } from './cacheUpdates';
 import { removeCachedFriend } from './circle';
 import { refetchFriendRequests } from './friendRequests';
 import { useAccount } from '@/hooks/useAccount';
@@ -36,8 +37,9 @@ export function useUnblockPerson() {
 	return useMutation({
 		mutationFn: (userId) => api.unblockPerson(userId),
 		async onSuccess(_, userId) {
-			await queryClient.cancelQueries({ queryKey: BLOCKS_KEY });
-			queryClient.setQueryData(BLOCKS_KEY, (people) => people.filter(({ id }) => id !== userId));
+			await replaceQueryData(queryClient, BLOCKS_KEY, (people) =>
+				people.filter(({ id }) => id !== userId),
+			);
 		},
 	});
 }

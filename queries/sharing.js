@@ -28,11 +28,15 @@ export function useSharePolicy(friend) {
 	};
 }
 
-export async function sendPolicyChange({ api, queryClient }, friendId, change) {
-	const policy = await api.updateSharePolicy(friendId, change);
+/** Caches the user's own `policy` for `friendId`, unless a newer one is cached. */
+export function applyOwnPolicy(queryClient, { friendId, policy }) {
 	updateCachedFriend(queryClient, friendId, (friend) =>
 		policy.updatedAt >= friend.policy.updatedAt ? { policy } : {},
 	);
+}
+
+export async function sendPolicyChange({ api, queryClient }, friendId, change) {
+	applyOwnPolicy(queryClient, { friendId, policy: await api.updateSharePolicy(friendId, change) });
 	// Screens are notified in a later task. Resolving earlier would show the old value meanwhile.
 	await new Promise((resolve) => notifyManager.schedule(resolve));
 }

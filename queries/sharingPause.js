@@ -1,5 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
+import { replaceQueryData } from './cacheUpdates';
 import { PROFILE_KEY, useProfile } from './profile';
 import { rethrowExtensionError } from './sharing';
 import { ACTIVE_TRIP_KEY, finishTrip } from './trips';
@@ -31,8 +32,7 @@ export function applyQueuedPause({ outbox, queryClient }) {
 
 export async function sendSharingPause({ api, queryClient }, change) {
 	const profile = await api.updateSharingPause(change);
-	await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
-	queryClient.setQueryData(PROFILE_KEY, profile);
+	await replaceQueryData(queryClient, PROFILE_KEY, profile);
 }
 
 /** Pauses all sharing and ends an active trip. It is queued, so it also works offline. */

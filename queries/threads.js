@@ -1,13 +1,13 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { updateQueryData } from './cacheUpdates';
+import { keepFirstPage, updateQueryData } from './cacheUpdates';
 import { useFriend } from './circle';
 import { buildFriendKey } from './friendData';
 import { useAccount } from '@/hooks/useAccount';
 import { applyReadReceipt, getLastSequence, insertMessage, isPageComplete } from '@/lib/chats';
 
-// The cache is one stored value, which Android limits to about 2 MB.
+// Each thread costs a request at the first wake-up, and space in the stored cache.
 const MAX_CACHED_THREAD_COUNT = 20;
 
 const buildThreadKey = (friendId) => buildFriendKey(friendId, 'chat');
@@ -35,20 +35,13 @@ function prefetchThread({ api, queryClient }, friendId) {
 	return queryClient.prefetchInfiniteQuery(buildThreadQuery(api, friendId));
 }
 
-function dropOlderPages(queryClient, friendId) {
-	return updateQueryData(queryClient, buildThreadKey(friendId), ({ pages, pageParams }) => ({
-		pages: pages.slice(0, 1),
-		pageParams: pageParams.slice(0, 1),
-	}));
-}
-
 /** The query's data is the loaded messages, oldest first. Its next page is the older one. */
 export function useThread(friendId) {
 	const { api, queryClient } = useAccount();
 	// Otherwise the next visit would refetch every page that was scrolled through.
 	useEffect(
 		() => () => {
-			dropOlderPages(queryClient, friendId);
+			updateQueryData(queryClient, buildThreadKey(friendId), keepFirstPage);
 		},
 		[queryClient, friendId],
 	);

@@ -1,6 +1,7 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
+import { replaceQueryData } from './cacheUpdates';
 import { getCachedFriends, refetchCircle, revokeCachedData, updateCachedFriend } from './circle';
 import { buildFriendKey } from './friendData';
 import { MINUTE_MS } from '@/constants/time';
@@ -95,8 +96,9 @@ export function useStartTrip() {
 
 /** Removes the trip `tripId` from the cache, and discards any response requested before. */
 async function removeActiveTrip(queryClient, tripId) {
-	await queryClient.cancelQueries({ queryKey: ACTIVE_TRIP_KEY });
-	queryClient.setQueryData(ACTIVE_TRIP_KEY, (trip) => (trip?.id === tripId ? null : trip));
+	await replaceQueryData(queryClient, ACTIVE_TRIP_KEY, (trip) =>
+		trip?.id === tripId ? null : trip,
+	);
 }
 
 /** Finishes `tripId` in `state`, "ended" or "arrived". It is queued, so it also works offline. */

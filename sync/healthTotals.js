@@ -1,10 +1,6 @@
 import { DAY_MS, RETENTION_DAYS } from '@/constants/time';
-import {
-	computeSleepTotal,
-	convertToReading,
-	getDayRange,
-	getLocalDate,
-} from '@/lib/healthSamples';
+import { computeSleepTotal, convertToReading, getDayRange } from '@/lib/healthSamples';
+import { getLocalDate } from '@/lib/time';
 
 const MAX_SLEEP_SAMPLE_COUNT = 1000;
 

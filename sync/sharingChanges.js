@@ -49,9 +49,16 @@ export function createSharingChanges({ outbox, sendChange, getUpdatedAt }) {
 		await sendChange(friendId, { ...change, expectedUpdatedAt: getUpdatedAt(friendId) });
 	}
 
-	outbox.register('sharing', {
-		send: ({ friendId, change }) => runInSeries(() => sendChange(friendId, change)),
-	});
+	// It is sent also after the friend has left the circle, since a suspension can be undone.
+	async function sendRestriction({ friendId, change }) {
+		try {
+			await runInSeries(() => sendChange(friendId, change));
+		} catch (error) {
+			if (error.code !== 'friend_not_found') throw error;
+		}
+	}
+
+	outbox.register('sharing', { send: sendRestriction });
 
 	return {
 		store,

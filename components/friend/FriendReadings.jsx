@@ -45,7 +45,7 @@ export function FriendReadings({ friend, scrollRef }) {
 		);
 	}
 
-	const { today, readings = [] } = vitalsQuery.data ?? {};
+	const { today, fetchDate, readings = [] } = vitalsQuery.data ?? {};
 	const isLoaded = { heartRate: access.heartRate, vitals: access.vitals && Boolean(today) };
 	const metrics = METRICS.filter((metric) => isLoaded[getSharingType(metric)]);
 	const heartRates = heartRate ? [{ type: 'hr', ...heartRate }] : [];
@@ -56,7 +56,7 @@ export function FriendReadings({ friend, scrollRef }) {
 					ownerId={friend.id}
 					historyDays={friend.historyDays}
 					measurements={findMeasurements(
-						{ today, readings: [...heartRates, ...readings] },
+						{ today, fetchDate, readings: [...heartRates, ...readings] },
 						metrics,
 					)}
 					renderEmptyTile={renderEmptyTile}

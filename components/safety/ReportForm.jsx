@@ -14,9 +14,9 @@ import { TextField } from '@/components/ui/TextField';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getErrorMessage } from '@/lib/errors';
 import { showToast } from '@/lib/toast';
-import { useRecentMessages } from '@/queries/chats';
 import { useFriend } from '@/queries/circle';
 import { useCreateReport } from '@/queries/safety';
+import { useRecentMessages } from '@/queries/threads';
 import { reportFormSchema } from '@/schemas/report';
 
 const MAX_ATTACHED_MESSAGE_COUNT = 20;

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
+import { getOwnHistoryDays } from '@/lib/readings';
 import { useProfile } from '@/queries/profile';
 import { useLatestReadings } from '@/queries/readings';
 import { useIsPausedOnServer } from '@/queries/sharingPause';
@@ -40,6 +41,10 @@ export function FriendViewCard({ friend }) {
 	const trip = useActiveTrip();
 	const shared = useIsPausedOnServer() ? {} : friend.policy;
 	const isFollowingTrip = Boolean(shared.trips && trip?.followerIds.includes(friend.id));
+	const heartRate = latest?.readings.find(({ type }) => type === 'hr');
+	// A friend with Plus can see a reading that is too old for the user's own history window.
+	const hasLongerWindow = friend.historyDays > getOwnHistoryDays(profile);
+	const isHeartRateUnknown = latest ? !heartRate && hasLongerWindow : isError;
 
 	return (
 		<Card className="gap-3 pb-2.5">
@@ -47,11 +52,11 @@ export function FriendViewCard({ friend }) {
 				person={profile}
 				name="You"
 				status={status}
-				isHeartRateShared={shared.heartRate && Boolean(latest)}
-				heartRate={latest?.readings.find(({ type }) => type === 'hr')}
+				isHeartRateShared={shared.heartRate && Boolean(latest) && !isHeartRateUnknown}
+				heartRate={heartRate}
 			/>
 			<View className="flex-row flex-wrap gap-x-4 gap-y-1.5 border-t border-border pt-2.5">
-				{shared.heartRate && !latest && isError && (
+				{shared.heartRate && isHeartRateUnknown && (
 					<DetailLabel type="heartRate" text="Latest heart rate" />
 				)}
 				<DetailLabel

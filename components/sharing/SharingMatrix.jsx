@@ -7,10 +7,10 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SHARING_TYPES } from '@/constants/sharing';
+import { compareNames } from '@/lib/circle';
 import { useProfile } from '@/queries/profile';
 
 const getFriendId = (friend) => friend.id;
-const nameCollator = new Intl.Collator();
 
 function ColumnTitles() {
 	return (
@@ -35,9 +35,7 @@ function ColumnTitles() {
 export function SharingMatrix({ friends, header, onRefresh }) {
 	const { isSharingPaused } = useProfile();
 	// In the Circle's order, a friend who starts a trip would move the rows under the user's finger.
-	const sortedFriends = [...friends].sort((first, second) =>
-		nameCollator.compare(first.displayName, second.displayName),
-	);
+	const sortedFriends = [...friends].sort(compareNames);
 	return (
 		<FlashList
 			data={sortedFriends}

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/constants/time';
 import { buildFriend, NOTHING_SHARED } from '@/jest/builders';
 import {
 	applyExpiry,
@@ -85,4 +86,20 @@ test('sortFriends puts friends on a trip first, then sorts by name', () => {
 		'émile',
 		'Maya',
 	]);
+});
+
+describe('a followed trip that an offline phone still holds', () => {
+	const traveller = buildFriend({ access: { trips: true }, trip: TRIP, location: LOCATION });
+	const expiresAt = TRIP.startedAt + 12 * HOUR_MS;
+
+	test('is the next expiry, 12 hours after its start', () => {
+		expect(findNextExpiry([traveller])).toBe(expiresAt);
+	});
+
+	test('expires with the location that only it allowed', () => {
+		expect(applyExpiry(traveller, expiresAt)).toMatchObject({
+			trip: undefined,
+			location: undefined,
+		});
+	});
 });

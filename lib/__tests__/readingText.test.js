@@ -1,4 +1,5 @@
 import { buildValueParts, describeMeasurement, formatValueParts } from '../readingText';
+import { getLocalDate } from '../time';
 import { DAY_MS, HOUR_MS } from '@/constants/time';
 
 const NOW = Date.UTC(2027, 0, 11, 12);
@@ -17,9 +18,23 @@ test.each([
 	[false, 14 * HOUR_MS, '8,412 yesterday'],
 	[false, 2 * DAY_MS, '8,412 steps'],
 ])('steps with isToday %s and an age of %d ms read "%s"', (isToday, age, expectedText) => {
-	const measurement = { values: [8412], measuredAt: NOW - age, isToday };
+	const measurement = {
+		values: [8412],
+		measuredAt: NOW - age,
+		isToday,
+		fetchDate: getLocalDate(NOW),
+	};
 
 	expect(formatValueParts(describeMeasurement(measurement, 'steps', NOW).parts)).toBe(expectedText);
+});
+
+test('steps that were fetched before midnight no longer read "today"', () => {
+	const fetchDate = getLocalDate(NOW - DAY_MS);
+	const measurement = { values: [8412], measuredAt: NOW - 14 * HOUR_MS, isToday: true, fetchDate };
+
+	const { parts } = describeMeasurement(measurement, 'steps', NOW);
+
+	expect(formatValueParts(parts)).toBe('8,412 steps');
 });
 
 test('a reading over 24 hours old is a stale last reading', () => {

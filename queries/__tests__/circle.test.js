@@ -64,3 +64,13 @@ test('a response in flight does not overwrite a newer reading', async () => {
 
 	expect(getCachedFriends(queryClient)[0].heartRate.value).toBe(90);
 });
+
+test('an event does not mark an outdated circle as fresh', async () => {
+	const queryClient = createQueryClient();
+	queryClient.setQueryData(CIRCLE_KEY, [FRIEND]);
+	await queryClient.invalidateQueries({ refetchType: 'none' });
+
+	updateCachedFriend(queryClient, FRIEND.id, () => ({ heartRate: { value: 90, measuredAt: 2 } }));
+
+	expect(queryClient.getQueryState(CIRCLE_KEY).isInvalidated).toBe(true);
+});
