@@ -74,6 +74,25 @@ describe('while a friend may see the location', () => {
 		await waitFor(() => expect(server.listRequests('POST /locations')).toHaveLength(1));
 	});
 
+	test('"While using" is explained on the Sharing screen', async () => {
+		await renderApp({
+			friends,
+			path: `/friends/${friends[0].id}/sharing`,
+			beforeLaunch: ({ location }) => location.setPermission('whileUsing'),
+		});
+
+		expect(await screen.findByText('Limited location')).toBeOnTheScreen();
+	});
+
+	test('"While using" removes the banner from Circle', async () => {
+		await renderApp({ friends });
+
+		fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+
+		await waitFor(() => expect(screen.queryByText('Location is off')).toBeNull());
+		expect(screen.queryByText('Limited location')).toBeNull();
+	});
+
 	test('signing out stops the background updates', async () => {
 		const { fakes, server } = await renderApp({ friends, beforeLaunch: grantPermission });
 		const getUpdateMode = () => fakes.location.store.getState().updateMode;

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { buildFriend } from '@/jest/builders';
@@ -30,6 +31,15 @@ test('an approximate location is drawn as a disc', async () => {
 	await renderMap([buildLocatedFriend({ location: { isApproximate: true, accuracyM: 1500 } })]);
 
 	expect(await screen.findByTestId('disc', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('an approximate friend beneath another pin keeps their disc', async () => {
+	const location = { isApproximate: true, accuracyM: 1500 };
+
+	await renderMap([buildLocatedFriend({ displayName: 'Jonas' }), buildLocatedFriend({ location })]);
+
+	await screen.findByLabelText('Jonas and 1 more on the map');
+	expect(screen.getByTestId('disc', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('a traveller’s pin shows the time left', async () => {
@@ -74,6 +84,18 @@ test('a link with friendId selects that friend', async () => {
 	expect(screen.getByRole('button', { name: 'Profile' })).toBeOnTheScreen();
 	expect(screen.queryByLabelText('Maya on the map')).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+	test('Back leaves a selected friend for the list', async () => {
+		const friend = buildLocatedFriend();
+		await renderMap([friend], { path: `/map?friendId=${friend.id}` });
+		await screen.findByRole('button', { name: 'Profile' });
+
+		await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+		expect(screen.getByRole('button', { name: 'Friends' })).toBeOnTheScreen();
+	});
+}
 
 test('pressing the pin of friends in one spot selects each in turn', async () => {
 	await renderMap([buildLocatedFriend({ displayName: 'Jonas' }), buildLocatedFriend()]);

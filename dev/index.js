@@ -1,3 +1,5 @@
+import './browser.css';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 

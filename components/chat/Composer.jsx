@@ -1,6 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -11,9 +10,6 @@ import { countCharacters, formatCount } from '@/lib/text';
 import { useSendMessage } from '@/queries/messages';
 import { messageSchema } from '@/schemas/message';
 
-const MIN_INPUT_HEIGHT = 44;
-const MAX_INPUT_HEIGHT = 124;
-const MAX_FONT_SCALE = 2;
 const LENGTH_NOTICE_THRESHOLD = 100;
 
 function LengthNotice({ text }) {
@@ -35,9 +31,7 @@ function LengthNotice({ text }) {
 
 export function Composer({ friendId, onQueued }) {
 	const { colors, scheme } = useTheme();
-	const { fontScale } = useWindowDimensions();
 	const [draft, setDraft] = useDraft(friendId);
-	const [contentHeight, setContentHeight] = useState(MIN_INPUT_HEIGHT);
 	const sendMessage = useSendMessage(friendId);
 	const { success: isValid, data: body } = messageSchema.safeParse(draft);
 
@@ -59,18 +53,10 @@ export function Composer({ friendId, onQueued }) {
 					placeholder="Message"
 					value={draft}
 					onChangeText={setDraft}
-					onContentSizeChange={({ nativeEvent }) =>
-						setContentHeight(nativeEvent.contentSize.height)
-					}
 					keyboardAppearance={scheme}
-					maxFontSizeMultiplier={MAX_FONT_SCALE}
+					maxFontSizeMultiplier={2}
 					placeholderTextColor={colors.muted}
-					className="flex-1 rounded-[22px] bg-card px-4 py-3 font-normal text-[16px] text-foreground outline-none"
-					style={{
-						height: draft ? contentHeight : MIN_INPUT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE),
-						minHeight: MIN_INPUT_HEIGHT,
-						maxHeight: MAX_INPUT_HEIGHT,
-					}}
+					className="max-h-[124px] min-h-11 flex-1 rounded-[22px] bg-card px-4 py-3 font-normal text-[16px] leading-5 text-foreground outline-none"
 				/>
 				<IconButton
 					icon={ArrowUp}

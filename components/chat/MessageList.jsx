@@ -100,6 +100,7 @@ export function MessageList({ ref, friend, thread }) {
 			maintainVisibleContentPosition={SCROLL_POSITION}
 			onStartReached={loadEarlierMessages}
 			onStartReachedThreshold={1}
+			keyboardDismissMode="interactive"
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={{ paddingHorizontal: 16 }}
 		/>

@@ -26,11 +26,15 @@ const NOTICES = {
 	},
 };
 
-/** Appears while location is shared, recorded or on a trip, and the permission does not allow it. */
-export function LocationPermissionBanner({ className }) {
+/**
+ * Appears while location is shared, recorded or on a trip, and the permission does not allow it.
+ * "While using" is a valid choice: `isForegroundAccepted` leaves it unmentioned.
+ */
+export function LocationPermissionBanner({ isForegroundAccepted = false, className }) {
 	const { location } = useAccount();
 	const permissionIssue = useStore(location.statusStore, (state) => state.permissionIssue);
 	if (!permissionIssue) return null;
+	if (permissionIssue === 'foregroundOnly' && isForegroundAccepted) return null;
 
 	const { actionLabel, requestAccess, ...notice } = NOTICES[permissionIssue];
 	return (

@@ -74,8 +74,8 @@ function PinFace({ friend, otherCount, isSelected, isFaded }) {
 
 /** The face of `friend` on the map. It also stands for `otherCount` friends beneath it. */
 export function FriendPin({ friend, otherCount, isSelected, hasRoomForChip, onPress }) {
-	const { Disc, Marker } = useAccount().adapters.map;
-	const { colors, scheme } = useTheme();
+	const { Marker } = useAccount().adapters.map;
+	const { scheme } = useTheme();
 	const now = useNow();
 	const hasPhoto = Boolean(useAvatarUri(friend.avatarUrl));
 
@@ -89,43 +89,33 @@ export function FriendPin({ friend, otherCount, isSelected, hasRoomForChip, onPr
 		.join(', ');
 
 	return (
-		<>
-			{location.isApproximate && (
-				<Disc
-					center={location}
-					radiusM={location.accuracyM}
-					color={`${colors.tint}80`}
-					fillColor={`${colors.tint}26`}
-				/>
-			)}
-			<Marker
-				position={location}
-				anchorY={chip ? FACE_SIZE / 2 / HEIGHT_WITH_CHIP : 0.5}
-				label={label}
-				appearanceKey={[
-					label,
-					chip?.color,
-					hasPhoto && avatarUrl,
-					isFaded,
-					isSelected,
-					scheme,
-				].join()}
-				zIndex={isProminent ? MARKER_LAYERS.prominentFriend : MARKER_LAYERS.friend}
-				onPress={onPress}
+		<Marker
+			position={location}
+			anchorY={chip ? FACE_SIZE / 2 / HEIGHT_WITH_CHIP : 0.5}
+			label={label}
+			appearanceKey={[
+				label,
+				chip?.color,
+				hasPhoto && avatarUrl,
+				isFaded,
+				isSelected,
+				scheme,
+			].join()}
+			zIndex={isProminent ? MARKER_LAYERS.prominentFriend : MARKER_LAYERS.friend}
+			onPress={onPress}
+		>
+			<View
+				className="items-center justify-between"
+				style={{ height: chip ? HEIGHT_WITH_CHIP : FACE_SIZE }}
 			>
-				<View
-					className="items-center justify-between"
-					style={{ height: chip ? HEIGHT_WITH_CHIP : FACE_SIZE }}
-				>
-					<PinFace
-						friend={friend}
-						otherCount={otherCount}
-						isSelected={isSelected}
-						isFaded={isFaded}
-					/>
-					{chip && <PinChip {...chip} />}
-				</View>
-			</Marker>
-		</>
+				<PinFace
+					friend={friend}
+					otherCount={otherCount}
+					isSelected={isSelected}
+					isFaded={isFaded}
+				/>
+				{chip && <PinChip {...chip} />}
+			</View>
+		</Marker>
 	);
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { ApproximateAreas } from './ApproximateAreas';
 import { BaseMap } from './BaseMap';
 import { FriendPin } from './FriendPin';
 import { DotMarker } from './markers';
@@ -64,6 +65,7 @@ export function FriendsMap({
 			insetBottom={insetBottom}
 			onGesture={(newCamera) => setGesture({ focus, camera: newCamera })}
 		>
+			<ApproximateAreas friends={clusters.flat()} />
 			{user.trip && <TripRoute ownerId={userId} trip={user.trip} location={user.location} />}
 			{friends.map(
 				({ id, location, trip }) =>

@@ -8,6 +8,7 @@ import { FriendRow, NoFriendsOnMap, SelectedFriendActions } from './friendRows';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useActiveTrip } from '@/queries/trips';
 
 export const RESTING_SNAP_INDEX = 1;
@@ -71,6 +72,9 @@ export function FriendsSheet({ query, selectedId, snapHeights, snapIndex, onSnap
 	const selectedFriend = friends.find(({ id }) => id === selectedId);
 	const isExpanded = snapIndex === EXPANDED_SNAP_INDEX;
 	const selectFriend = ({ id }) => onFocusChange({ kind: 'friends', friendIds: [id] });
+	const deselectFriend = () => onFocusChange({ kind: 'overview' });
+	const toggleSheet = () => onSnap(isExpanded ? RESTING_SNAP_INDEX : EXPANDED_SNAP_INDEX);
+	useAndroidBack(selectedFriend ? deselectFriend : isExpanded && toggleSheet);
 
 	return (
 		<BottomSheet
@@ -89,8 +93,8 @@ export function FriendsSheet({ query, selectedId, snapHeights, snapIndex, onSnap
 			<SheetHeader
 				selectedFriend={selectedFriend}
 				isExpanded={isExpanded}
-				onToggle={() => onSnap(isExpanded ? RESTING_SNAP_INDEX : EXPANDED_SNAP_INDEX)}
-				onDeselect={() => onFocusChange({ kind: 'overview' })}
+				onToggle={toggleSheet}
+				onDeselect={deselectFriend}
 			/>
 			<BottomSheetFlatList
 				data={selectedFriend ? [selectedFriend] : friends}

@@ -28,7 +28,7 @@ export default function CircleScreen() {
 				<>
 					<TabHeader title="Circle" trailing={<AddFriendButton />} />
 					<PauseBanner />
-					<LocationPermissionBanner className="mx-4 mb-2.5" />
+					<LocationPermissionBanner isForegroundAccepted className="mx-4 mb-2.5" />
 				</>
 			}
 		>

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { StartTripSheet } from './StartTripGate';
 import { BaseMap } from '@/components/map/BaseMap';
@@ -7,6 +7,7 @@ import { DestinationMarker, DotMarker } from '@/components/map/markers';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { useZodForm } from '@/hooks/useZodForm';
 import { SAVED_DESTINATION_NAMES } from '@/lib/destinations';
@@ -41,14 +42,7 @@ export function PinPicker({ kind, initialName, destination, onChoose, onCancel }
 		return center ? { center, zoom: STREET_ZOOM } : WORLD_CAMERA;
 	});
 	const { control, handleSubmit } = useZodForm(pinFormSchema, { name: savedName ?? initialName });
-
-	useEffect(() => {
-		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-			onCancel();
-			return true;
-		});
-		return () => subscription.remove();
-	}, [onCancel]);
+	useAndroidBack(onCancel);
 
 	const submitPin = handleSubmit(({ name }) => {
 		onChoose({ kind, name: isBlank(name) ? DEFAULT_PIN_NAME : name, lat: pin.lat, lng: pin.lng });
@@ -91,7 +85,7 @@ export function PinPicker({ kind, initialName, destination, onChoose, onCancel }
 				{position && <DotMarker position={position} label="Your location" hasHalo />}
 				{pin && <DestinationMarker position={pin} label="Your pin" />}
 			</BaseMap>
-			<View className="mt-2.5 self-center rounded-full border border-border bg-background px-3.5 py-2">
+			<View className="pointer-events-none mt-2.5 self-center rounded-full border border-border bg-background px-3.5 py-2">
 				<Text role="status" variant="caption" className="font-semibold text-foreground">
 					{pin ? 'Tap the map to move the pin' : 'Tap the map to drop a pin'}
 				</Text>
