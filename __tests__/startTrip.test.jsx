@@ -110,6 +110,7 @@ test('a destination where the user stands is refused before starting', async () 
 
 	await pressButton('Set Home');
 	await pressButton('Save as Home');
+	await pressButton('Home');
 
 	expect(await screen.findByText(/You’re already there/)).toBeOnTheScreen();
 	expect(await findButton('Start')).toBeDisabled();
@@ -164,4 +165,14 @@ test.each([
 
 	expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 	expect(screen.queryByLabelText('Search destinations')).toBeNull();
+});
+
+test('saving Home at home returns to the suggestions', async () => {
+	await renderStartTrip();
+	await pressButton('Set Home');
+
+	await pressButton('Save as Home');
+
+	expect(await findButton('Home')).toBeOnTheScreen();
+	expect(screen.getByText('Nearest places')).toBeOnTheScreen();
 });

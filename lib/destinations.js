@@ -4,6 +4,7 @@
  */
 
 import { getDistanceM } from './geo';
+import { ARRIVAL_RADIUS_M } from './trips';
 import { PLACES } from '@/constants/places';
 
 export const SAVED_DESTINATION_NAMES = { home: 'Home', work: 'Work' };
@@ -57,4 +58,9 @@ export function addRecentDestination(recents, destination) {
 	if (isSavedDestination(destination)) return recents;
 	const others = recents.filter((recent) => !isSamePosition(recent, destination));
 	return [destination, ...others].slice(0, MAX_RECENT_COUNT);
+}
+
+/** Tells whether `position`, which may be unknown, is already within the arrival radius. */
+export function isAtDestination(position, destination) {
+	return Boolean(position) && getDistanceM(position, destination) <= ARRIVAL_RADIUS_M;
 }

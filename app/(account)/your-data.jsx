@@ -59,7 +59,7 @@ export default function YourDataScreen() {
 						subject="location"
 						icon={MapPinOff}
 						description="Every route and past trip"
-						warning="Your routes and past trips are deleted. Friends you share with will still see where you go next, and a trip you’re on continues. This can’t be undone."
+						warning="Your routes, past trips and recent destinations are deleted. Friends you share with will still see where you go next, and a trip you’re on continues. This can’t be undone."
 						mutation={deleteLocationHistory}
 					/>
 				</List>

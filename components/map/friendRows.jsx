@@ -59,7 +59,7 @@ export function SelectedFriendActions({ friend }) {
 /** A notice that is short enough for the resting sheet. */
 function SheetNotice({ title, message, action }) {
 	return (
-		<Card className="items-center gap-1">
+		<Card className="items-center gap-1 pb-1">
 			<Text role="heading" variant="heading" className="text-center">
 				{title}
 			</Text>
@@ -75,7 +75,7 @@ export function NoFriendsOnMap({ query }) {
 		return (
 			<SheetNotice
 				title="No one on the map yet"
-				message="Friends appear here when they share their location or a trip with you."
+				message="Friends appear when they share their location or a trip."
 				action={{ label: 'Message a friend', onPress: () => router.navigate('/chats') }}
 			/>
 		);
@@ -84,7 +84,7 @@ export function NoFriendsOnMap({ query }) {
 		return (
 			<SheetNotice
 				title="Your map is for your circle"
-				message="Add someone close to see each other here. Nothing is shared until you turn it on."
+				message="Nothing is shared until you turn it on."
 				action={{ label: 'Add a friend', onPress: () => router.push('/add-friend') }}
 			/>
 		);

@@ -31,8 +31,7 @@ function SharedBenefitCard() {
 				</View>
 			</View>
 			<Text variant="caption" className="flex-1">
-				Your friends get the longer history and alerts with you too, but not with their other
-				friends.
+				Friends get the longer history and alerts too, just between you and them.
 			</Text>
 		</Card>
 	);

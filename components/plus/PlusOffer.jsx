@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BillingNotice } from './BillingNotice';
 import { PlusBenefits } from './PlusBenefits';
@@ -20,8 +21,14 @@ const REASON_MESSAGES = new Map([
 	['alerts', 'That alert comes with Plus.'],
 ]);
 const DEFAULT_MESSAGE = 'More room for the people you love.';
-/** Below this height the prices come before the benefits, so that they need no scrolling. */
-const MIN_FULL_LAYOUT_HEIGHT = 780;
+/** Below this usable height the prices come before the benefits, so that they need no scrolling. */
+const MIN_FULL_LAYOUT_HEIGHT = 740;
+
+function useIsShortWindow() {
+	const { height, fontScale } = useWindowDimensions();
+	const { top, bottom } = useSafeAreaInsets();
+	return (height - top - bottom) / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+}
 
 function FooterLink({ label, ...props }) {
 	return <Button variant="link" size="small" label={label} className="px-2" {...props} />;
@@ -37,7 +44,7 @@ function getSubscribeLabel(product, outcome) {
 export function PlusOffer({ reason }) {
 	const router = useRouter();
 	const isOffline = useIsOffline();
-	const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+	const isShortWindow = useIsShortWindow();
 	const productsQuery = useProducts();
 	const purchase = usePurchase();
 	const restore = useRestorePurchases();

@@ -4,6 +4,8 @@ const { captureScreen, EXTREME_NAMES, failRequests, holdRequests } = require('..
 const { openChat, sendNudge, sendText, typeAndSend, uploadHeartRate } = require('../support/chats');
 const { expect, test } = require('../support/fixtures');
 
+const STALE_AGE_MS = 2 * 86_400_000;
+
 /** Keeps the nudge banner open, which would close by itself before the last screenshot. */
 function disableLongTimers(page) {
 	return page.addInitScript(() => {
@@ -109,7 +111,7 @@ test('reactions on the friend page', async ({ members, openPhone }) => {
 	await captureScreen(page, 'chat-reactions');
 });
 
-test('chats with extreme names and text', async ({ members, openPhone }) => {
+test('chats with extreme names and text', async ({ clock, members, openPhone }) => {
 	const alex = await members.create('Alex');
 	const friends = [];
 	for (const name of EXTREME_NAMES) {
@@ -120,6 +122,7 @@ test('chats with extreme names and text', async ({ members, openPhone }) => {
 	await sendNudge(alex, friends[1]);
 	await friends[1].shareWith(alex, { heartRate: true });
 	await uploadHeartRate(friends[1], 148);
+	await clock.advance(STALE_AGE_MS);
 	const page = await openPhone(alex, { path: '/chats' });
 	await expect(page.getByText('You sent a nudge')).toBeVisible();
 	await captureScreen(page, 'chats-extreme');

@@ -49,6 +49,13 @@ test('sharing controls with limits and a long name', async ({ members, openPhone
 	await alex.sendRequest('PUT', '/me/sharing-pause', { isPaused: true });
 	await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
 	await captureScreen(page, 'sharing-paused');
+
+	await page.goto(`/friends/${friend.id}`);
+	await page.getByRole('button', { name: 'More options' }).click();
+	await captureScreen(page, 'friend-menu-long-name');
+	await page.getByRole('button', { name: 'Report' }).click();
+	await page.getByText('They aren’t told who reported them').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'report-long-name');
 });
 
 test('privacy with friends', async ({ members, openPhone }) => {

@@ -1,4 +1,4 @@
-const { captureScreen, EXTREME_NAMES } = require('../support/capture');
+const { captureScreen, EXTREME_NAMES, failRequests, holdRequests } = require('../support/capture');
 const { expect, test } = require('../support/fixtures');
 const { startTrip } = require('../support/trips');
 
@@ -33,6 +33,7 @@ test('start trip, step by step', async ({ members, openPhone }) => {
 	await page.getByRole('button', { name: 'Set Home' }).click();
 	await captureScreen(page, 'start-trip-set-home');
 	await page.getByRole('button', { name: 'Save as Home' }).click();
+	await page.getByRole('button', { name: 'Home', exact: true }).click();
 	await captureScreen(page, 'start-trip-too-close');
 
 	await chooseUnionStation(page);
@@ -65,6 +66,10 @@ test('start trip when it cannot start', async ({ members, openPhone }) => {
 	await expect(page.getByRole('button', { name: 'Turn on location' })).toBeVisible();
 	await captureScreen(page, 'start-trip-location-off');
 
+	await page.callFake('location.setPermission', 'always', { isPrecise: false });
+	await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+	await captureScreen(page, 'start-trip-imprecise');
+
 	await startTrip(alex, [maya]);
 	await expect(page.getByText('You’re already on a trip')).toBeVisible();
 	await captureScreen(page, 'start-trip-already-active');
@@ -72,4 +77,16 @@ test('start trip when it cannot start', async ({ members, openPhone }) => {
 	await alex.sendRequest('PUT', '/me/sharing-pause', { isPaused: true });
 	await expect(page.getByRole('heading', { name: 'Sharing is paused' })).toBeVisible();
 	await captureScreen(page, 'start-trip-paused');
+});
+
+test('start trip while loading and after an error', async ({ members, openPhone }) => {
+	const alex = await members.create('Alex');
+	const openWith = (beforeLoad) => openPhone(alex, { path: '/start-trip', beforeLoad });
+	const loadingPage = await openWith(holdRequests('**/api/circle'));
+	await expect(loadingPage.getByRole('progressbar')).toBeVisible();
+	await captureScreen(loadingPage, 'start-trip-loading');
+
+	const errorPage = await openWith(failRequests('**/api/circle'));
+	await expect(errorPage.getByRole('button', { name: 'Try again' })).toBeVisible();
+	await captureScreen(errorPage, 'start-trip-error');
 });

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { SAVED_DESTINATION_NAMES } from '@/lib/destinations';
 
-function Shortcut({ kind, label, accessibilityLabel = label, onPress }) {
+function Shortcut({ icon, label, accessibilityLabel = label, onPress }) {
 	return (
 		<Pressable
 			role="button"
@@ -15,7 +16,7 @@ function Shortcut({ kind, label, accessibilityLabel = label, onPress }) {
 			className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full bg-card px-2 active:opacity-70"
 			onPress={onPress}
 		>
-			<Icon icon={DESTINATION_ICONS[kind]} size={15} />
+			<Icon icon={icon} size={15} />
 			<Text className="font-medium">{label}</Text>
 		</Pressable>
 	);
@@ -29,13 +30,13 @@ export function DestinationShortcuts({ onChoose, onPickPin }) {
 			{Object.entries(SAVED_DESTINATION_NAMES).map(([kind, name]) => (
 				<Shortcut
 					key={kind}
-					kind={kind}
+					icon={saved[kind] ? DESTINATION_ICONS[kind] : Plus}
 					label={name}
 					accessibilityLabel={saved[kind] ? name : `Set ${name}`}
 					onPress={() => (saved[kind] ? onChoose(saved[kind]) : onPickPin(kind))}
 				/>
 			))}
-			<Shortcut kind="pin" label="Drop a pin" onPress={() => onPickPin('pin')} />
+			<Shortcut icon={DESTINATION_ICONS.pin} label="Drop a pin" onPress={() => onPickPin('pin')} />
 		</View>
 	);
 }

@@ -4,9 +4,9 @@ import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { cn } from '@/lib/cn';
+import { isAtDestination } from '@/lib/destinations';
 import { getErrorMessage } from '@/lib/errors';
-import { getDistanceM } from '@/lib/geo';
-import { ARRIVAL_RADIUS_M, formatTravelTime } from '@/lib/trips';
+import { formatTravelTime } from '@/lib/trips';
 import { useTravelTimes } from '@/queries/trips';
 
 /** The Start button with the estimate, under what it will do or why it cannot. */
@@ -15,7 +15,7 @@ export function StartTripFooter({ destination, mode, hasFollowers, startTrip, on
 	const isOffline = useIsOffline();
 	const durationMs = useTravelTimes(position, destination).data?.[mode];
 
-	const isTooClose = position && getDistanceM(position, destination) <= ARRIVAL_RADIUS_M;
+	const isTooClose = isAtDestination(position, destination);
 	const errorMessage = isTooClose
 		? ERROR_MESSAGES.destination_too_close
 		: startTrip.error && getErrorMessage(startTrip.error);

@@ -14,8 +14,9 @@ import { StartTripSheet } from './StartTripGate';
 import { TRAVEL_MODES } from '@/components/trips/travelModes';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/hooks/useAccount';
+import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { useAccountAction } from '@/hooks/usePreview';
-import { isSavedDestination } from '@/lib/destinations';
+import { isAtDestination, isSavedDestination } from '@/lib/destinations';
 import { showToast } from '@/lib/toast';
 
 const MODE_OPTIONS = Object.entries(TRAVEL_MODES).map(([value, mode]) => ({ value, ...mode }));
@@ -23,6 +24,7 @@ const MODE_OPTIONS = Object.entries(TRAVEL_MODES).map(([value, mode]) => ({ valu
 /** Chooses a destination, a mode and followers among `friends`. `friendId` starts out chosen. */
 export function StartTripForm({ friends, friendId, startTrip }) {
 	const { adapters, trips } = useAccount();
+	const position = useOwnPosition();
 	const [searchText, setSearchText] = useState('');
 	const [destination, setDestination] = useState(null);
 	const [pinKind, setPinKind] = useState(null);
@@ -53,7 +55,13 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 
 	function choosePin(pin) {
 		if (isSavedDestination(pin)) saveDestination(pin);
-		chooseDestination(pin);
+		// Home is usually saved at home, where it cannot be the destination.
+		if (isSavedDestination(pin) && isAtDestination(position, pin)) {
+			changeSearchText('');
+			setPinKind(null);
+		} else {
+			chooseDestination(pin);
+		}
 	}
 
 	function showStartedTrip() {
