@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { MINUTE_MS } from '@/constants/time';
-import { buildFriend, USER_ID } from '@/jest/builders';
+import { buildFriend, buildProfile, USER_ID } from '@/jest/builders';
 import { createErrorResponse } from '@/jest/fakeServer';
 import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
@@ -175,4 +175,15 @@ test('saving Home at home returns to the suggestions', async () => {
 
 	expect(await findButton('Home')).toBeOnTheScreen();
 	expect(screen.getByText('Nearest places')).toBeOnTheScreen();
+});
+
+test('resuming paused sharing opens the form', async () => {
+	await renderStartTrip({
+		profile: { isSharingPaused: true },
+		routes: { 'PUT /me/sharing-pause': buildProfile({ isSharingPaused: false }) },
+	});
+
+	await pressButton('Resume sharing');
+
+	expect(await screen.findByLabelText('Search destinations')).toBeOnTheScreen();
 });

@@ -17,12 +17,13 @@ const MIN_WIDTH_FOR_AVATAR = 360;
 
 function HeartRateLine({ measurement: { value, measuredAt } }) {
 	const now = useNow();
+	const age = formatAge(measuredAt, now);
 	const isStale = isReadingStale(measuredAt, now);
 	return (
 		<View className="flex-row items-center gap-1">
 			<Icon icon={Heart} color={isStale ? 'muted' : 'heart'} size={11} isFilled />
 			<Text variant="caption" className="shrink" maxFontSizeMultiplier={1.3}>
-				{`${Math.round(value)} bpm · ${isStale ? 'last reading · ' : ''}${formatAge(measuredAt, now)}`}
+				{isStale ? `last reading ${age}` : `${Math.round(value)} bpm · ${age}`}
 			</Text>
 		</View>
 	);

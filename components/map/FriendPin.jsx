@@ -25,7 +25,7 @@ const isLocationStale = (location, now) => now - location.recordedAt > HOUR_MS;
 function getChip({ heartRate, location, trip }, now) {
 	if (trip) {
 		const color = needsAttention(trip, now) ? 'warning' : 'tint';
-		const text = formatSilence(trip, now) ?? formatTimeLeft(trip, now);
+		const text = formatSilence(trip, now) ? 'No update' : formatTimeLeft(trip, now);
 		return { icon: TRAVEL_MODES[trip.mode].icon, color, text };
 	}
 	if (isLocationStale(location, now)) {

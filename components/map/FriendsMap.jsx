@@ -12,6 +12,8 @@ import { useActiveTrip } from '@/queries/trips';
 
 // More chips than this would cover the map. Friends on a trip always have one.
 const MAX_CHIP_COUNT = 6;
+// Left out of the fitted width, so that no pin lies beneath the map's buttons.
+const CONTROLS_WIDTH = 64;
 
 /** Returns the same object while `camera` has the same values: the map moves for each new one. */
 function useStableCamera(camera) {
@@ -42,7 +44,7 @@ export function FriendsMap({
 	const user = { location: useOwnPosition(), trip: useActiveTrip() };
 	const [gesture, setGesture] = useState(null);
 
-	const scene = { friends, user, size: { width: size.width, height: fitHeight } };
+	const scene = { friends, user, size: { width: size.width - CONTROLS_WIDTH, height: fitHeight } };
 	const gestureCamera = gesture?.focus === focus ? gesture.camera : null;
 	const followedCamera = useStableCamera(gestureCamera ? null : getFocusCamera(focus, scene));
 	const camera = gestureCamera ?? followedCamera;

@@ -35,7 +35,7 @@ export function MapNotices() {
 	return (
 		<>
 			<SampleDataBanner />
-			<OfflineBanner message="Showing where friends last were." className={BANNER_CLASS_NAME} />
+			<OfflineBanner message="Pins may be out of date." className={BANNER_CLASS_NAME} />
 			<LocationBanner />
 		</>
 	);

@@ -84,7 +84,7 @@ export function NoFriendsOnMap({ query }) {
 		return (
 			<SheetNotice
 				title="Your map is for your circle"
-				message="Nothing is shared until you turn it on."
+				message="Add someone close. Nothing is shared until you turn it on."
 				action={{ label: 'Add a friend', onPress: () => router.push('/add-friend') }}
 			/>
 		);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TRAVEL_MODES } from './travelModes';
 import { TripHeadline } from './TripHeadline';
@@ -11,6 +11,8 @@ import { useNow } from '@/hooks/useNow';
 import { formatDistance } from '@/lib/geo';
 import { formatAge } from '@/lib/time';
 import { formatSilence, getTripProgress, TRAVEL_PHRASES } from '@/lib/trips';
+
+const MIN_WIDTH_FOR_LARGE_HEADLINE = 360;
 
 function TripProgressBar({ trip }) {
 	const progress = getTripProgress(trip);
@@ -32,6 +34,7 @@ function showOnMap(friend) {
 /** The trip of `friend`, if they are on one. `onPress(friend)` defaults to opening the map. */
 export function FriendTripCard({ friend, onPress = showOnMap }) {
 	const now = useNow();
+	const { width, fontScale } = useWindowDimensions();
 	const { trip } = friend;
 	if (!trip) return null;
 
@@ -46,6 +49,7 @@ export function FriendTripCard({ friend, onPress = showOnMap }) {
 					now={now}
 					title={`${friend.displayName} is ${TRAVEL_PHRASES[trip.mode]}`}
 					subtitle={`to ${trip.destName}`}
+					isCompact={width / fontScale < MIN_WIDTH_FOR_LARGE_HEADLINE}
 				/>
 			</View>
 			<TripProgressBar trip={trip} />

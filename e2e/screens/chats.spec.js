@@ -50,7 +50,7 @@ for (const [state, interceptRequests, findMarker] of [
 			path: '/chats',
 			beforeLoad: interceptRequests(/\/api\/chats/),
 		});
-		await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+		await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
 		await expect(findMarker(page)).toBeVisible();
 		await captureScreen(page, `chats-${state}`);
 

@@ -13,7 +13,7 @@ export function BackgroundLocationHint() {
 			icon={Navigation}
 			color="tint"
 			title="Allow location “Always”"
-			message="Friends then hear that you arrived, even if the app closes."
+			message="So your trip updates even if the app closes."
 			action={{
 				label: 'Allow',
 				onPress: () => location.requestPermission('always').catch(showErrorToast),

@@ -52,7 +52,7 @@ export function PinPicker({ kind, initialName, destination, onChoose, onCancel }
 		<>
 			{savedName ? (
 				<Text variant="caption" className="text-center">
-					Saved on this phone. Followers see it only on a trip there.
+					Stays on this phone until you share a trip there.
 				</Text>
 			) : (
 				<TextField

@@ -15,6 +15,7 @@ import { isPermissionGranted } from '@/lib/locationRules';
 import { showErrorToast } from '@/lib/toast';
 import { useCircle } from '@/queries/circle';
 import { useProfile } from '@/queries/profile';
+import { useResumeSharing } from '@/queries/sharingPause';
 import { useActiveTrip } from '@/queries/trips';
 
 /** The frame of every step of Start Trip. */
@@ -23,7 +24,7 @@ export function StartTripSheet(props) {
 		<Screen
 			kind="sheet"
 			header={<Header title="Share a trip" isSheet />}
-			offlineMessage="A trip needs a connection to start."
+			offlineMessage="Starting needs a connection."
 			{...props}
 		/>
 	);
@@ -34,6 +35,7 @@ function useBlockingNotice(friends, isStarting) {
 	const { location } = useAccount();
 	const { permission, isPrecise } = useStore(location.store);
 	const { isSharingPaused } = useProfile();
+	const { resumeSharing, isResuming } = useResumeSharing();
 	const activeTrip = useActiveTrip();
 
 	if (activeTrip && !isStarting) {
@@ -57,8 +59,8 @@ function useBlockingNotice(friends, isStarting) {
 			icon: CirclePause,
 			iconColor: 'warning',
 			title: 'Sharing is paused',
-			message: 'Resume sharing to let friends follow a trip.',
-			action: { label: 'Open Privacy', onPress: () => router.replace('/privacy') },
+			message: 'Resume to share a trip. Friends will see everything you share with them again.',
+			action: { label: 'Resume sharing', isLoading: isResuming, onPress: resumeSharing },
 		};
 	}
 	if (!isPermissionGranted(permission)) {
