@@ -1,5 +1,6 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
+import { ExitPreviewRow } from '@/components/preview/ExitPreviewSection';
 import { DeviceRow } from '@/components/privacy/DeviceRow';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Header } from '@/components/ui/Header';
@@ -8,9 +9,11 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { PersonCardsSkeleton } from '@/components/ui/Skeleton';
+import { useIsPreview } from '@/hooks/usePreview';
 import { useSessions } from '@/queries/sessions';
 
 function DeviceSections({ sessions }) {
+	const isPreview = useIsPreview();
 	const currentSession = sessions.find((session) => session.isCurrent);
 	const otherSessions = sessions.filter((session) => !session.isCurrent);
 	return (
@@ -18,7 +21,7 @@ function DeviceSections({ sessions }) {
 			<Section title="This device">
 				<List>
 					<ListRow icon={Smartphone} title={currentSession.deviceName} description="Active now" />
-					<SignOutRow />
+					{isPreview ? <ExitPreviewRow /> : <SignOutRow />}
 				</List>
 			</Section>
 			<Section

@@ -57,7 +57,7 @@ export function AlertSections({ settings }) {
 						icon={TrendingUp}
 						iconColor="heart"
 						title="High heart rate"
-						description="A reading above your level"
+						description="Above a level you set"
 						thresholdLabel="Tell me above"
 					/>
 					<AlertRow
@@ -66,7 +66,7 @@ export function AlertSections({ settings }) {
 						icon={TrendingDown}
 						iconColor="heart"
 						title="Low heart rate"
-						description="A reading below your level"
+						description="Below a level you set"
 						thresholdLabel="Tell me below"
 					/>
 				</List>

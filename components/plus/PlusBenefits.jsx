@@ -44,7 +44,7 @@ export function PlusBenefits() {
 				<ListRow
 					icon={UsersRound}
 					title="Unlimited friends"
-					description="Room for everyone you’re close to"
+					description="Room for everyone you love"
 				/>
 				<ListRow
 					icon={ChartColumn}

@@ -9,7 +9,8 @@ import { cn } from '@/lib/cn';
 
 function ProductOption({ product, savingPercent, isSelected, ...props }) {
 	const { title, period } = PRODUCTS[product.id];
-	const heading = savingPercent > 0 ? `${title} · save\u00A0${savingPercent}%` : title;
+	const saving = savingPercent > 0 && `save\u00A0${savingPercent}%`;
+	const heading = saving ? `${title} · ${saving}` : title;
 	return (
 		<Card
 			role="radio"
@@ -18,9 +19,16 @@ function ProductOption({ product, savingPercent, isSelected, ...props }) {
 			className={cn('flex-1 border-2 px-3 py-2.5', isSelected ? 'border-tint' : 'border-card')}
 			{...props}
 		>
-			<Text variant="caption" className={cn('grow font-semibold', isSelected && 'text-foreground')}>
-				{heading}
-			</Text>
+			<View className="grow flex-row flex-wrap justify-between gap-x-1">
+				<Text variant="caption" className={cn('font-semibold', isSelected && 'text-foreground')}>
+					{title}
+				</Text>
+				{saving && (
+					<Text variant="caption" className="font-semibold text-success">
+						{saving}
+					</Text>
+				)}
+			</View>
 			<Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit className="font-bold">
 				{product.displayPrice}
 			</Text>

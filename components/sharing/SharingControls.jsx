@@ -18,7 +18,7 @@ function describeRules({ displayName, historyDays }) {
 		historyDays === RETENTION_DAYS
 			? `${historyDays} days`
 			: `${historyDays} days, or ${RETENTION_DAYS} if either of you has Plus`;
-	return `Changes apply right away. With heart rate or vitals on, ${displayName} can look back ${historyWindow}. They aren’t notified when you stop, but may be when you start again.`;
+	return `Changes apply right away. With heart rate or vitals on, ${displayName} can look back ${historyWindow}. They aren’t told when you stop, but may be when you restart.`;
 }
 
 export function SharingControls({ friend }) {
