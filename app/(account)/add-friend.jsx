@@ -29,6 +29,7 @@ export default function AddFriendScreen() {
 				query={query}
 				skeleton={<PersonCardsSkeleton count={1} />}
 				errorTitle="Couldn’t load your requests"
+				isErrorInline
 			>
 				{({ outgoing }) => <OutgoingRequests people={outgoing} />}
 			</QueryContent>

@@ -39,7 +39,7 @@ export default function StatusScreen() {
 			}
 		>
 			<View className="flex-row gap-2.5 pt-1.5">
-				<View className="w-16">
+				<View className="w-[72px]">
 					<TextField
 						control={control}
 						name="emoji"

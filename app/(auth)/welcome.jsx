@@ -11,15 +11,18 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { CircleIllustration } from '@/components/welcome/CircleIllustration';
 import { useApp } from '@/hooks/useApp';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { cn } from '@/lib/cn';
 
 export default function WelcomeScreen() {
 	const router = useRouter();
+	const isCompact = useIsCompact();
 	const hasInvite = useStore(useApp().invite, ({ code }) => code !== null);
 	return (
 		<Screen
-			contentClassName="items-center justify-center gap-7 pt-4"
+			contentClassName={cn('items-center justify-center pt-4', isCompact ? 'gap-4' : 'gap-7')}
 			footer={
-				<View className="gap-2.5 px-2">
+				<View className={cn('gap-2.5', !isCompact && 'px-2')}>
 					{hasInvite && (
 						<Banner
 							icon={UserRoundPlus}
@@ -41,7 +44,7 @@ export default function WelcomeScreen() {
 				<Text role="heading" variant="display" className="text-center">
 					Nearbeat
 				</Text>
-				<Text className="text-center text-heading text-muted">
+				<Text className={cn('text-center text-muted', !isCompact && 'text-heading')}>
 					{
 						'Feel close to the people you love.\nShare your heartbeat and your way home, only with friends you choose.'
 					}

@@ -11,6 +11,7 @@ export function ActionTile({ icon, label, onPress }) {
 		>
 			<Icon icon={icon} size={22} />
 			<Text
+				adjustsFontSizeToFit
 				numberOfLines={1}
 				maxFontSizeMultiplier={1.2}
 				className="font-semibold text-[12px] text-tint"

@@ -24,12 +24,10 @@ function FriendHeading({ friend }) {
 		<View className="flex-row items-center gap-3 pb-1">
 			<Avatar person={friend} size={64} />
 			<View className="flex-1 gap-0.5">
-				<Text role="heading" variant="value" numberOfLines={3} className="text-left">
+				<Text role="heading" variant="value" numberOfLines={3}>
 					{friend.displayName}
 				</Text>
-				{friend.status && (
-					<Text className="text-left text-muted">{formatStatus(friend.status)}</Text>
-				)}
+				{friend.status && <Text className="text-muted">{formatStatus(friend.status)}</Text>}
 				{friend.location && <DistanceLabel location={friend.location} />}
 			</View>
 		</View>
@@ -49,7 +47,7 @@ export function FriendPage({ friend }) {
 			onRefresh={() => Promise.all([refetchFriend(), refreshReadings()])}
 		>
 			<FriendHeading friend={friend} />
-			<View className="flex-row gap-2">
+			<View className="flex-row gap-1.5">
 				<ChatActions friend={friend} />
 				<ActionTile
 					icon={Route}

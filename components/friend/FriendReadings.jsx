@@ -20,11 +20,8 @@ function renderEmptyTile(metric) {
 }
 
 function VitalsPlaceholder({ query }) {
-	return query.error ? (
-		<ErrorState query={query} title="Couldn’t load vitals" />
-	) : (
-		<TilesSkeleton />
-	);
+	if (!query.error) return <TilesSkeleton />;
+	return <ErrorState isInline query={query} title="Couldn’t load vitals" />;
 }
 
 /** The readings that `friend` shares. The heart rate does not wait for the vitals to load. */

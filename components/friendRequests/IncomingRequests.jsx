@@ -21,7 +21,7 @@ function IncomingRequestCard({ person, isAccepting, onAccept }) {
 			<View className="flex-row items-center gap-3">
 				<Avatar person={person} />
 				<View className="flex-1 gap-0.5">
-					<Text variant="heading" numberOfLines={2} className="text-left">
+					<Text variant="heading" numberOfLines={2}>
 						{person.displayName}
 					</Text>
 					<Text variant="caption">Wants to join your circle</Text>

@@ -22,7 +22,7 @@ export function ImportProgress() {
 				icon={HeartPulse}
 				iconColor="heart"
 				title="Connect health data"
-				description="Keep your readings up to date"
+				description="Keep readings up to date"
 				onPress={() => router.push('/health-data')}
 			/>
 		</List>

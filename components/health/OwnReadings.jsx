@@ -24,7 +24,7 @@ const NOT_SHARED_COPY = {
 };
 const NOT_CONNECTED_COPY = {
 	title: 'See your health here',
-	message: 'Heart rate, steps, sleep and more. Friends see nothing until you share it.',
+	message: 'Heart rate, steps, sleep and more. It’s private until you share it.',
 	actionLabel: 'Connect health data',
 };
 

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { cn } from '@/lib/cn';
 
 function ProgressDots({ index, count }) {
@@ -57,6 +58,7 @@ export function OnboardingStep({
 	skipLabel = 'Not now',
 	children,
 }) {
+	const isCompact = useIsCompact();
 	return (
 		<Screen
 			header={<StepHeader step={step} />}
@@ -67,9 +69,13 @@ export function OnboardingStep({
 				</View>
 			}
 		>
-			<View className="items-center gap-2 pb-3 pt-2">
-				{icon && <IconTile icon={icon} color={iconColor} size={64} />}
-				<Text role="heading" variant="title" className="pt-2 text-center">
+			<View className={cn('items-center gap-2', isCompact ? 'pb-1' : 'pb-3 pt-2')}>
+				{icon && !isCompact && <IconTile icon={icon} color={iconColor} size={64} />}
+				<Text
+					role="heading"
+					variant={isCompact ? 'value' : 'title'}
+					className={cn('text-center', !isCompact && 'pt-2')}
+				>
 					{title}
 				</Text>
 				<Text className="text-center text-muted">{message}</Text>

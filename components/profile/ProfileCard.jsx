@@ -19,7 +19,7 @@ export function ProfileCard() {
 		>
 			<Avatar person={profile} size={64} />
 			<View className="flex-1 gap-0.5">
-				<Text variant="subtitle" numberOfLines={2} className="text-left">
+				<Text variant="subtitle" numberOfLines={2}>
 					{profile.displayName}
 				</Text>
 				<Text variant="caption">Edit name and photo</Text>

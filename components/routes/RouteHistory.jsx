@@ -48,6 +48,7 @@ export function RouteHistory() {
 				query={query}
 				skeleton={<RoutesSkeleton count={2} />}
 				errorTitle="Couldn’t load your routes"
+				isErrorInline
 			>
 				{({ routes, historyDays }) =>
 					routes.length > 0 ? (

@@ -1,18 +1,22 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { getErrorMessage } from '@/lib/errors';
 
-/** The failure of `query`, with a retry. */
-export function ErrorState({ query, title = 'Couldn’t load this' }) {
+/** The failure of `query`, with a retry. `isInline` makes it a banner, for one part of a screen. */
+export function ErrorState({ query, title = 'Couldn’t load this', isInline = false }) {
+	const icon = query.error.code === 'offline' ? WifiOff : CircleAlert;
+	const action = { label: 'Try again', onPress: () => query.refetch() };
+	if (isInline) return <Banner icon={icon} title={title} action={action} />;
 	return (
 		<EmptyState
-			icon={query.error.code === 'offline' ? WifiOff : CircleAlert}
+			icon={icon}
 			iconColor="warning"
 			title={title}
 			message={getErrorMessage(query.error)}
-			action={{ label: 'Try again', variant: 'secondary', onPress: () => query.refetch() }}
+			action={{ ...action, variant: 'secondary' }}
 		/>
 	);
 }

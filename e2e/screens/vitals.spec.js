@@ -18,6 +18,9 @@ test('friend page with every chart', async ({ members, openPhone }) => {
 	await showChart(page, 'Heart rate', '7 days');
 	await captureScreen(page, 'friend-on-trip');
 	await showChart(page, 'Heart rate', 'Day');
+	await page
+		.getByText('Today’s range')
+		.evaluate((label) => label.scrollIntoView({ block: 'center' }));
 	await captureScreen(page, 'chart-hr-day');
 
 	const charts = [
