@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { createErrorResponse } from '@/jest/fakeServer';
 import { pressButton } from '@/jest/interactions';
@@ -41,6 +41,15 @@ test('a field error is announced to a screen reader', async () => {
 	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
 		'Enter a name your friends know.',
 	);
+});
+
+test('a dialog dismisses the keyboard', async () => {
+	await renderApp({ path: '/add-friend' });
+	const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+	await pressButton('Get a new code');
+
+	expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('an account that cannot be loaded offers to sign out', async () => {

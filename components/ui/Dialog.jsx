@@ -1,5 +1,6 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { SampleDataBanner } from './SampleDataBanner';
@@ -14,11 +15,17 @@ import { useTheme } from '@/hooks/useTheme';
  */
 export function Dialog({ isOpen, onClose, title, message, cancelLabel = 'Cancel', children }) {
 	const theme = useTheme();
+
+	// The keyboard would cover the choices.
+	useEffect(() => {
+		if (isOpen) Keyboard.dismiss();
+	}, [isOpen]);
+
 	if (!isOpen) return null;
 	return (
 		<AlertDialog.Root open onOpenChange={onClose} style={{ position: 'absolute' }}>
 			<AlertDialog.Portal>
-				<WindowOverlay>
+				<WindowOverlay isModal>
 					<ThemeScope theme={theme} style={StyleSheet.absoluteFill}>
 						<View className="flex-1 items-center justify-center bg-black/60 px-6 py-12">
 							<AlertDialog.Content
