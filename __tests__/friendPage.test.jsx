@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DAY_MS } from '@/constants/time';
@@ -28,6 +28,25 @@ test.each([
 
 	const name = `${expectedText}, measured 20 min ago`;
 	expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('the steps of the previous day are captioned "yesterday"', async () => {
+	await renderFriendPage({
+		readings: [buildReading('steps', 12_405, { localDate: '2027-01-10' })],
+	});
+
+	expect(await screen.findByRole('button', { name: /^Steps/ })).toHaveTextContent(
+		/12,405 stepsyesterday$/,
+	);
+});
+
+test('the header shows the name once the heading has scrolled away', async () => {
+	await renderFriendPage();
+	const heading = await screen.findByRole('heading', { name: 'Maya' });
+
+	fireEvent.scroll(heading, { nativeEvent: { contentOffset: { y: 200 } } });
+
+	expect(screen.getAllByRole('heading', { name: 'Maya' })).toHaveLength(2);
 });
 
 test('a reading over 24 hours old is the last reading', async () => {

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionTile } from './ActionTile';
@@ -18,6 +18,9 @@ import { Text } from '@/components/ui/Text';
 import { formatStatus } from '@/lib/status';
 import { useFriend } from '@/queries/circle';
 import { useRefreshReadings } from '@/queries/readings';
+
+/** The scroll offset past which the header takes over the friend's name. */
+const HEADING_SCROLL_OFFSET = 48;
 
 function FriendHeading({ friend }) {
 	return (
@@ -39,11 +42,20 @@ export function FriendPage({ friend }) {
 	const { refetch: refetchFriend } = useFriend(friend.id);
 	const refreshReadings = useRefreshReadings(friend.id);
 	const scrollRef = useRef(null);
+	const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
 	return (
 		<Screen
-			header={<Header trailing={<FriendMenu person={friend} isFriend />} />}
+			header={
+				<Header
+					title={isHeadingHidden ? friend.displayName : undefined}
+					trailing={<FriendMenu person={friend} isFriend />}
+				/>
+			}
 			scrollRef={scrollRef}
+			onScroll={({ nativeEvent }) =>
+				setIsHeadingHidden(nativeEvent.contentOffset.y > HEADING_SCROLL_OFFSET)
+			}
 			onRefresh={() => Promise.all([refetchFriend(), refreshReadings()])}
 		>
 			<FriendHeading friend={friend} />
