@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { formatStatus } from '@/lib/status';
 import { formatCount } from '@/lib/text';
 import { useCircle } from '@/queries/circle';
@@ -19,6 +20,7 @@ function countHeartRateViewers(friends) {
 
 export function OwnStatusCard() {
 	const router = useRouter();
+	const isCompact = useIsCompact();
 	const profile = useProfile();
 	const isPaused = useIsPausedOnServer();
 	const status = useOwnStatus();
@@ -27,7 +29,7 @@ export function OwnStatusCard() {
 
 	return (
 		<Card
-			className="mb-2.5 flex-row items-center gap-2.5 py-2.5 pr-2"
+			className="mb-2.5 flex-row items-center gap-3 py-2.5"
 			accessibilityHint="Edits your status"
 			onPress={() => router.push('/status')}
 		>
@@ -38,7 +40,7 @@ export function OwnStatusCard() {
 				</Text>
 				<Text variant="caption">{viewers} can see your heart rate</Text>
 			</View>
-			<Icon icon={ChevronRight} color="muted" size={18} />
+			{!isCompact && <Icon icon={ChevronRight} color="muted" size={18} />}
 		</Card>
 	);
 }

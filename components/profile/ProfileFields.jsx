@@ -41,7 +41,7 @@ export function ProfileFields({ control, onSubmit }) {
 				name="displayName"
 				label="Name"
 				placeholder="What friends call you"
-				hint="Shown to friends, and to people you swap codes with."
+				hint="Shown to anyone you swap codes with."
 				autoComplete="name"
 				autoCapitalize="words"
 				autoCorrect={false}
