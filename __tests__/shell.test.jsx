@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { createErrorResponse } from '@/jest/fakeServer';
 import { pressButton } from '@/jest/interactions';
 import { renderApp } from '@/jest/renderApp';
-import { hideToast, showToast } from '@/lib/toast';
+import { showToast } from '@/lib/toast';
 
 test('no modal overlay hides the app from VoiceOver', async () => {
 	await renderApp();
@@ -28,7 +29,7 @@ test('a dismissed toast is hidden from a screen reader', async () => {
 	await renderApp();
 	act(() => showToast('Code copied.'));
 
-	act(() => hideToast());
+	act(() => Toast.hide());
 
 	expect(screen.queryByText('Code copied.')).toBeNull();
 });
