@@ -30,7 +30,9 @@ const TOAST_VIEWS = {
 	error: (toast) => <ToastCard icon={CircleAlert} color="destructive" toast={toast} />,
 };
 
-const announceToast = ({ text1 }) => AccessibilityInfo.announceForAccessibility(text1);
+function announceToast({ text1 }) {
+	if (text1) AccessibilityInfo.announceForAccessibility(text1);
+}
 
 export function ToastHost() {
 	const top = useOverlayTop();
