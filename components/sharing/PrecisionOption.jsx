@@ -16,7 +16,7 @@ export function PrecisionOption({ friend, isApproximate }) {
 			value={isApproximate ? 'Approximate' : 'Precise'}
 			isHighlighted={isApproximate}
 			title="How exact should it be?"
-			message={`Approximate shows ${friend.displayName} an area about 2 km wide instead of a pin. A trip they follow is always precise.`}
+			message={`Approximate shows ${friend.displayName} an area about 2\u00A0km wide instead of a pin. A trip they follow is always precise.`}
 			choices={[
 				{
 					label: 'Precise',

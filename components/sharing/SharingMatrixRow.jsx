@@ -74,7 +74,7 @@ export const SharingMatrixRow = memo(function SharingMatrixRow({ friend, isLast 
 						</Text>
 						{isUnsaved && <UnsavedNote hasIcon={false} />}
 						{!isUnsaved && policy.location && policy.isLocationApproximate && (
-							<Text variant="caption" numberOfLines={1}>
+							<Text variant="caption" numberOfLines={1} className="text-[12px]">
 								Approximate
 							</Text>
 						)}
