@@ -2,6 +2,7 @@
 
 import json
 import os
+import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
@@ -80,7 +81,9 @@ class Socket:
 
     def receive_event_name(self):
         """Return the name of the next event, or None once the server has closed the socket."""
+        deadline = time.monotonic() + TIMEOUT_SECONDS
         while (packet := self.connection.recv()) == PING:
+            assert time.monotonic() < deadline, "The socket received only pings."
             self.connection.send(PONG)
         if packet in (CLOSE, DISCONNECT, ""):
             self.connection.close()

@@ -9,7 +9,14 @@ import pytest
 from redis import Redis
 
 from faults.processes import wait_until
-from tests.process_support import Socket, request_code, send_text, sign_out, start_cluster
+from tests.process_support import (
+    Socket,
+    request_code,
+    send_request,
+    send_text,
+    sign_out,
+    start_cluster,
+)
 from tests.support import create_friend, create_phone, run_concurrently
 
 
@@ -43,8 +50,10 @@ def wait_for_recovery(cluster):
 @contextmanager
 def stop_redis(cluster):
     cluster.redis.stop()
-    yield
-    cluster.redis.start()
+    try:
+        yield
+    finally:
+        cluster.redis.start()
     wait_for_recovery(cluster)
 
 
@@ -108,3 +117,16 @@ def test_session_revoked_without_redis_receives_no_more_events(cluster, viewer, 
     send_text(cluster.first, friend, viewer)
 
     assert socket.receive_event_name() is None
+
+
+def test_socket_is_closed_after_a_revocation_while_redis_is_still_down(cluster, viewer, friend):
+    friend.share_with(viewer, heartRate=True)
+    path = f"/friends/{viewer.id}/sharing"
+
+    with stop_redis(cluster):
+        # The second socket shows that a phone which reconnects during the outage is closed again.
+        for _ in range(2):
+            socket = Socket(cluster.first, viewer)
+            send_request(cluster.second, "PATCH", path, {"heartRate": False}, phone=friend)
+
+            assert socket.receive_event_name() is None

@@ -3,6 +3,7 @@
 Redis stores no published message. A process that may have missed one therefore closes its sockets:
 each phone reconnects, which checks its session, and refetches. That happens when
 
+- the process has no subscription, repeatedly, so that its phones refetch during an outage,
 - the process has subscribed again,
 - another process reports that it could not publish a message, or
 - the heartbeat of another process stops, since it may have died between a commit and its event.
@@ -27,6 +28,7 @@ HEARTBEAT_INTERVAL_SECONDS = 1
 HEARTBEAT_TIMEOUT_SECONDS = 10
 REDIS_TIMEOUT_SECONDS = 2
 RETRY_DELAY_SECONDS = 0.5
+SUBSCRIPTION_CHECK_INTERVAL_SECONDS = 3
 MAX_QUEUED_MESSAGE_COUNT = 10_000
 
 
@@ -45,6 +47,7 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]
         """Start publishing and subscribing. Socket.IO calls this again for the first socket."""
         if self.publisher is None:
             self.publisher = self.server.start_background_task(self.publish_queued_messages)
+            self.server.start_background_task(self.monitor_subscription)
             super().initialize()
             self.subscribed.wait(REDIS_TIMEOUT_SECONDS)
 
@@ -88,6 +91,13 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]
         except RedisError:
             if follows_loss or message["method"] != "heartbeat":
                 self.report_loss()
+
+    def monitor_subscription(self) -> None:
+        """Without this, a socket that stays open during an outage learns of no revocation."""
+        while True:
+            time.sleep(SUBSCRIPTION_CHECK_INTERVAL_SECONDS)
+            if not self.subscribed.is_set():
+                self.on_message_loss()
 
     def _listen(self) -> Iterator[Message]:
         while True:

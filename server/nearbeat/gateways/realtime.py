@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Collection
+from threading import Lock
 from uuid import UUID
 
 from socketio import Manager
@@ -16,6 +17,9 @@ NAMESPACE = "/"
 ROOM_PREFIX = "user:"
 # Each closed socket causes a handshake and a refetch.
 RESYNCHRONIZED_SOCKETS_PER_SECOND = 100
+
+# Keeps overlapping resynchronizations within that rate.
+resynchronization_lock = Lock()
 
 
 def create_client_manager(redis_url: str | None) -> Manager:
@@ -65,9 +69,10 @@ def resynchronize_sockets() -> None:
 
 
 def close_transports_gradually(transport_ids: list[str]) -> None:
-    for transport_id in transport_ids:
-        close_transport(transport_id)
-        socketio.sleep(1 / RESYNCHRONIZED_SOCKETS_PER_SECOND)
+    with resynchronization_lock:
+        for transport_id in transport_ids:
+            close_transport(transport_id)
+            socketio.sleep(1 / RESYNCHRONIZED_SOCKETS_PER_SECOND)
 
 
 def close_all_transports() -> None:
