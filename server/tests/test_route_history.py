@@ -252,6 +252,27 @@ def test_only_points_after_the_deletion_of_history_are_recorded(recorder, clock)
     assert list_distances(recorder) == [500]
 
 
+def test_repeated_upload_does_not_restore_deleted_points_dated_in_the_future(recorder):
+    points = build_walk(-1, -4)
+    upload_points(recorder, *points)
+    recorder.delete("/me/locations")
+
+    upload_points(recorder, *points)
+
+    assert count_history_rows() == 0
+
+
+def test_repeated_upload_does_not_restore_a_deleted_pin_dated_in_the_future(viewer, friend):
+    friend.share_with(viewer, location=True)
+    point = build_point(age_ms=-MINUTE_MS)
+    upload_points(friend, point)
+    friend.delete("/me/locations")
+
+    upload_points(friend, point)
+
+    assert "location" not in viewer.find_friend(friend)
+
+
 def test_active_trip_continues_without_its_path_after_deleting_history(viewer, friend, clock):
     trip = start_trip(friend, viewer)
     friend.delete("/me/locations")

@@ -134,12 +134,22 @@ def delete_route(user_id: UUID, route_id: UUID) -> None:
 
 def delete_location_history(user_id: UUID) -> None:
     """Delete every point, route and finished trip. An active trip continues and keeps its pin."""
-    location_settings.lock_settings(user_id).history_deleted_at = get_current_time()
+    settings = location_settings.lock_settings(user_id)
+    pin = pins.find_pin(user_id)
+    newest_recorded_at = db.session.scalar(
+        select(func.max(LocationPoint.recorded_at)).where(LocationPoint.user_id == user_id)
+    )
+    # A point from a phone whose clock is ahead lies in the future.
+    settings.history_deleted_at = max(
+        get_current_time(),
+        settings.history_deleted_at or 0,
+        newest_recorded_at or 0,
+        pin.recorded_at if pin else 0,
+    )
     db.session.execute(delete(LocationPoint).filter_by(user_id=user_id))
     db.session.execute(delete(Route).filter_by(user_id=user_id, trip_id=None))
     db.session.execute(delete(Trip).filter_by(user_id=user_id).where(Trip.ended_at.is_not(None)))
     if trips.find_active_trip(user_id) is None:
-        pin = pins.find_pin(user_id)
         viewers = visibility.list_viewers(user_id)
         viewer_ids = [access.viewer_id for access in viewers if pins.filter_pin(access, pin)]
         pins.delete_pin(user_id)
