@@ -11,6 +11,7 @@ from nearbeat.services import (
     billing,
     notifications,
     pins,
+    profiles,
     reading_deletion,
     route_history,
     sessions,
@@ -28,6 +29,7 @@ JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
     route_history.delete_expired_routes: timedelta(hours=1),
     reading_deletion.delete_expired_readings: timedelta(hours=6),
     notifications.delete_expired_notifications: timedelta(hours=1),
+    profiles.delete_expired_statuses: timedelta(hours=1),
     sign_in_codes.delete_expired_codes: timedelta(hours=1),
     sessions.delete_idle_sessions: timedelta(hours=1),
 }

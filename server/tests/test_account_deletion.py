@@ -110,7 +110,7 @@ def test_purge_leaves_no_trace_in_any_table(member):
 def test_purge_commits_in_batches(viewer, monkeypatch):
     upload_readings(viewer, *(build_reading(age_ms=index) for index in range(5)))
     viewer.delete("/me")
-    monkeypatch.setattr(batches, "DELETE_BATCH_SIZE", 2)
+    monkeypatch.setattr(batches, "BATCH_SIZE", 2)
     row_counts = set()
 
     def count_readings(session):

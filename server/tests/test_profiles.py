@@ -5,7 +5,7 @@ import pytest
 from nearbeat.errors import UnauthorizedError
 from nearbeat.extensions import db
 from nearbeat.services import profiles
-from tests.support import take_events
+from tests.support import reload_rows, take_events
 
 FAMILY_EMOJI = "👨‍👩‍👧‍👦"
 STATUS = {"emoji": "☕", "text": "Slow morning"}
@@ -64,6 +64,17 @@ def test_status_expires_after_a_day(viewer, friend, clock):
     clock.shift(timedelta(hours=24))
 
     assert "status" not in viewer.find_friend(friend)
+
+
+def test_job_deletes_only_expired_statuses(viewer, friend, clock):
+    friend.put("/me/status", STATUS)
+    clock.shift(timedelta(hours=24))
+    viewer.put("/me/status", STATUS)
+
+    profiles.delete_expired_statuses()
+
+    reload_rows()
+    assert (friend.user.status_text, viewer.user.status_text) == (None, STATUS["text"])
 
 
 def test_status_can_be_cleared(viewer, friend):

@@ -57,6 +57,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(op.f("ix_users_state"), "users", ["state"], unique=False)
+    op.create_index(
+        op.f("ix_users_status_expires_at"), "users", ["status_expires_at"], unique=False
+    )
     op.create_table(
         "alert_cooldowns",
         sa.Column("owner_id", sa.BINARY(16), nullable=False),

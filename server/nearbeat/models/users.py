@@ -36,7 +36,7 @@ class User(Base):
     invite_code: Mapped[str] = mapped_column(String(8), unique=True)
     status_emoji: Mapped[str | None] = mapped_column(Text)
     status_text: Mapped[str | None] = mapped_column(Text)
-    status_expires_at: Mapped[int | None]
+    status_expires_at: Mapped[int | None] = mapped_column(index=True)
     plan_expires_at: Mapped[int | None]
     is_sharing_paused: Mapped[bool] = mapped_column(default=False)
     is_onboarded: Mapped[bool] = mapped_column(default=False)

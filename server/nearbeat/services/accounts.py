@@ -10,7 +10,7 @@ from nearbeat.models.sessions import CodePurpose, SignInCode
 from nearbeat.models.users import User, UserState
 from nearbeat.schemas.friends import FriendEvent
 from nearbeat.services import friend_requests, friendships, sessions, trips, users
-from nearbeat.services.batches import delete_in_batches
+from nearbeat.services.batches import execute_in_batches
 from nearbeat.services.events import publish_event
 
 PURGE_ACCOUNT_LIMIT = 100
@@ -98,4 +98,4 @@ def delete_with_dependents(column: Column[UUID], value: UUID) -> None:
     for key in list_cascading_keys(column.table):
         for parent_id in db.session.scalars(select(key.column).where(column == value)).all():
             delete_with_dependents(key.parent, parent_id)
-    delete_in_batches(delete(column.table).where(column == value))
+    execute_in_batches(delete(column.table).where(column == value))

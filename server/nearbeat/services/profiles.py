@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import update
+
 from nearbeat.clock import DAY_MS, get_current_time
 from nearbeat.errors import UnauthorizedError
 from nearbeat.extensions import db
@@ -11,6 +13,7 @@ from nearbeat.schemas.base import ResponseModel
 from nearbeat.schemas.friends import FriendEvent
 from nearbeat.schemas.profiles import Person, Profile, ProfileUpdate, Status, StatusUpdate
 from nearbeat.services import users, visibility
+from nearbeat.services.batches import execute_in_batches
 from nearbeat.services.events import publish_event
 
 STATUS_LIFETIME_MS = DAY_MS
@@ -65,19 +68,19 @@ def commit_profile_change(user: User) -> Profile:
     return build_profile(user)
 
 
-def update_profile(user_id: UUID, update: ProfileUpdate) -> Profile:
+def update_profile(user_id: UUID, change: ProfileUpdate) -> Profile:
     user = users.lock_user(user_id)
-    if update.display_name is not None:
-        user.display_name = update.display_name
-    if update.is_onboarded is not None:
-        user.is_onboarded = update.is_onboarded
+    if change.display_name is not None:
+        user.display_name = change.display_name
+    if change.is_onboarded is not None:
+        user.is_onboarded = change.is_onboarded
     return commit_profile_change(user)
 
 
-def set_status(user_id: UUID, update: StatusUpdate) -> Profile:
+def set_status(user_id: UUID, change: StatusUpdate) -> Profile:
     user = users.lock_user(user_id)
-    user.status_emoji = update.emoji
-    user.status_text = update.text
+    user.status_emoji = change.emoji
+    user.status_text = change.text
     user.status_expires_at = get_current_time() + STATUS_LIFETIME_MS
     return commit_profile_change(user)
 
@@ -86,6 +89,14 @@ def clear_status(user_id: UUID) -> Profile:
     user = users.lock_user(user_id)
     user.status_emoji = user.status_text = user.status_expires_at = None
     return commit_profile_change(user)
+
+
+def delete_expired_statuses() -> None:
+    execute_in_batches(
+        update(User)
+        .where(User.status_expires_at <= get_current_time())
+        .values(status_emoji=None, status_text=None, status_expires_at=None)
+    )
 
 
 def regenerate_invite_code(user_id: UUID) -> Profile:

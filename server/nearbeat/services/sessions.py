@@ -16,7 +16,7 @@ from nearbeat.models.sessions import CodePurpose, UserSession
 from nearbeat.models.users import User, UserState
 from nearbeat.schemas.sessions import Session, SessionList, SignInRequest, Tokens
 from nearbeat.services import sign_in_codes, trips, users
-from nearbeat.services.batches import delete_in_batches
+from nearbeat.services.batches import execute_in_batches
 from nearbeat.services.events import run_after_commit
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -135,4 +135,4 @@ def revoke_sessions(sessions: Iterable[UserSession]) -> None:
 
 def delete_idle_sessions() -> None:
     cutoff = get_current_time() - MAX_IDLE_DAYS * DAY_MS
-    delete_in_batches(delete(UserSession).where(UserSession.last_seen_at < cutoff))
+    execute_in_batches(delete(UserSession).where(UserSession.last_seen_at < cutoff))

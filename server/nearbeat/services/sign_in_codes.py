@@ -12,7 +12,7 @@ from nearbeat.errors import UnprocessableError
 from nearbeat.extensions import db
 from nearbeat.gateways.mail import send_mail
 from nearbeat.models.sessions import CodePurpose, SignInCode
-from nearbeat.services.batches import delete_in_batches
+from nearbeat.services.batches import execute_in_batches
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
@@ -65,4 +65,4 @@ def consume_code(email: str, code: str, purpose: CodePurpose) -> None:
 
 
 def delete_expired_codes() -> None:
-    delete_in_batches(delete(SignInCode).where(SignInCode.expires_at <= get_current_time()))
+    execute_in_batches(delete(SignInCode).where(SignInCode.expires_at <= get_current_time()))
