@@ -53,6 +53,25 @@ def test_block_is_listed_only_for_the_blocker(viewer, friend):
     assert (list_blocked_names(viewer), list_blocked_names(friend)) == (["Friend"], [])
 
 
+def test_blocking_back_does_not_reveal_a_later_name(viewer, friend):
+    viewer.put(f"/blocks/{friend.id}")
+    viewer.patch("/me", {"displayName": "New name"})
+
+    friend.put(f"/blocks/{viewer.id}")
+
+    assert list_blocked_names(friend) == ["Viewer"]
+
+
+def test_blocking_after_a_declined_request_does_not_reveal_a_later_name(viewer, stranger):
+    send_request(stranger, viewer)
+    viewer.delete(f"/friend-requests/{stranger.id}")
+    viewer.patch("/me", {"displayName": "New name"})
+
+    stranger.put(f"/blocks/{viewer.id}")
+
+    assert list_blocked_names(stranger) == ["Viewer"]
+
+
 def test_block_sends_the_same_events_as_a_removal(viewer, friend):
     removed = create_friend(viewer)
     blocked_socket, removed_socket = friend.connect_socket(), removed.connect_socket()

@@ -194,6 +194,8 @@ def upgrade() -> None:
         ),
         sa.Column("requested_by_id", sa.BINARY(16), nullable=False),
         sa.Column("created_at", sa.BigInteger(), nullable=False),
+        sa.Column("user_a_final_name", sa.Text(), nullable=True),
+        sa.Column("user_b_final_name", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_a_id"], ["users.id"], name=op.f("fk_friendships_user_a_id"), ondelete="CASCADE"
         ),

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nearbeat.clock import get_current_time
@@ -13,6 +13,9 @@ class FriendshipState(StrEnum):
     ACTIVE = "active"
     BLOCKED = "blocked"
     REMOVED = "removed"
+
+
+OPEN_STATES = (FriendshipState.PENDING, FriendshipState.ACTIVE)
 
 
 class Friendship(Base):
@@ -30,9 +33,15 @@ class Friendship(Base):
     state: Mapped[FriendshipState]
     requested_by_id: Mapped[UUID]
     created_at: Mapped[int] = mapped_column(default=get_current_time)
+    # The display names when the relation ended. Neither user may see a later name of the other.
+    user_a_final_name: Mapped[str | None] = mapped_column(Text)
+    user_b_final_name: Mapped[str | None] = mapped_column(Text)
 
     def get_other_id(self, user_id: UUID) -> UUID:
         return self.user_b_id if user_id == self.user_a_id else self.user_a_id
+
+    def get_final_name(self, user_id: UUID) -> str | None:
+        return self.user_a_final_name if user_id == self.user_a_id else self.user_b_final_name
 
 
 class Block(Base):

@@ -61,11 +61,7 @@ def delete_account(user_id: UUID) -> None:
     sessions.revoke_all_sessions(user_id)
     trips.end_active_trip(user_id)
     for friendship in list_friendships(user_id):
-        if friendship.state is FriendshipState.ACTIVE:
-            friendships.end_friendship(friendship, FriendshipState.REMOVED)
-        else:
-            friendship.state = FriendshipState.REMOVED
-            friendships.publish_to_pair("requests:changed", friendship)
+        friendships.end_friendship(friendship, FriendshipState.REMOVED)
     db.session.execute(delete(SignInCode).filter_by(email=user.email, purpose=CodePurpose.MEMBER))
     user.state = UserState.DELETED
     user.email = None

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from nearbeat.errors import NotFoundError
 from nearbeat.extensions import db
-from nearbeat.models.friends import Block, Friendship, FriendshipState
+from nearbeat.models.friends import OPEN_STATES, Block, Friendship, FriendshipState
 from nearbeat.models.users import User, UserState
 from nearbeat.schemas.blocks import BlockedPerson, BlockList
 from nearbeat.services import friendships, users
@@ -24,11 +24,10 @@ def lock_relation(user_id: UUID, other_id: UUID) -> Friendship:
 def add_block(blocker_id: UUID, friendship: Friendship) -> None:
     """Block the other user of `friendship`. The caller locks both users and commits."""
     db.session.merge(Block(blocker_id=blocker_id, blocked_id=friendship.get_other_id(blocker_id)))
-    if friendship.state is FriendshipState.ACTIVE:
+    if friendship.state in OPEN_STATES:
         friendships.end_friendship(friendship, FriendshipState.BLOCKED)
-    elif friendship.state is FriendshipState.PENDING:
-        friendships.publish_to_pair("requests:changed", friendship)
-    friendship.state = FriendshipState.BLOCKED
+    else:
+        friendship.state = FriendshipState.BLOCKED
 
 
 def block_user(user_id: UUID, other_id: UUID) -> None:
@@ -50,10 +49,25 @@ def unblock_user(user_id: UUID, other_id: UUID) -> None:
 
 
 def list_blocks(user_id: UUID) -> BlockList:
+    """List each blocked user with their display name at the end of the relation."""
     rows = db.session.execute(
-        select(User.id, User.display_name, Block.created_at.label("blocked_at"))
-        .join(Block, Block.blocked_id == User.id)
+        select(Block, Friendship)
+        .join(User, User.id == Block.blocked_id)
+        .join(
+            Friendship,
+            (Friendship.user_a_id == func.least(Block.blocker_id, Block.blocked_id))
+            & (Friendship.user_b_id == func.greatest(Block.blocker_id, Block.blocked_id)),
+        )
         .where(Block.blocker_id == user_id, User.state == UserState.ACTIVE)
         .order_by(Block.created_at.desc())
     )
-    return BlockList(people=[BlockedPerson.model_validate(row) for row in rows])
+    return BlockList(
+        people=[
+            BlockedPerson(
+                id=block.blocked_id,
+                display_name=friendship.get_final_name(block.blocked_id),
+                blocked_at=block.created_at,
+            )
+            for block, friendship in rows
+        ]
+    )

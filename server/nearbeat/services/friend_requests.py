@@ -7,7 +7,7 @@ from sqlalchemy import Row, case, or_, select
 
 from nearbeat.errors import ConflictError, ForbiddenError, NotFoundError, UnprocessableError
 from nearbeat.extensions import db
-from nearbeat.models.friends import Block, Friendship, FriendshipState
+from nearbeat.models.friends import OPEN_STATES, Block, Friendship, FriendshipState
 from nearbeat.models.notifications import NotificationKind
 from nearbeat.models.users import Plan, User, UserState
 from nearbeat.schemas.friends import FriendRequestList, FriendRequestResult
@@ -27,7 +27,7 @@ def list_relations(user_id: UUID) -> Sequence[Row[Friendship, User]]:
         .join(User, User.id == other_id)
         .where(
             or_(Friendship.user_a_id == user_id, Friendship.user_b_id == user_id),
-            Friendship.state.in_([FriendshipState.PENDING, FriendshipState.ACTIVE]),
+            Friendship.state.in_(OPEN_STATES),
             User.state == UserState.ACTIVE,
         )
         .order_by(Friendship.created_at.desc())
@@ -164,7 +164,5 @@ def accept_request(user_id: UUID, requester_id: UUID) -> None:
 def delete_request(user_id: UUID, other_id: UUID) -> None:
     """Decline or cancel the pair's request, without a notification."""
     users.lock_users(user_id, other_id)
-    friendship = get_pending_request(user_id, other_id)
-    friendship.state = FriendshipState.REMOVED
-    friendships.publish_to_pair("requests:changed", friendship)
+    friendships.end_friendship(get_pending_request(user_id, other_id), FriendshipState.REMOVED)
     db.session.commit()

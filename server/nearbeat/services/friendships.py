@@ -41,8 +41,14 @@ def activate_friendship(friendship: Friendship) -> None:
 
 
 def end_friendship(friendship: Friendship, state: FriendshipState) -> None:
-    """Stop all sharing in `friendship`. The caller locks both users and commits."""
+    """End the pending or active `friendship`. The caller locks both users and commits."""
+    was_pending = friendship.state is FriendshipState.PENDING
+    friendship.user_a_final_name = users.get_user(friendship.user_a_id).display_name
+    friendship.user_b_final_name = users.get_user(friendship.user_b_id).display_name
     friendship.state = state
+    if was_pending:
+        publish_to_pair("requests:changed", friendship)
+        return
     db.session.execute(delete(SharePolicy).filter_by(friendship_id=friendship.id))
     for owner_id, follower_id in list_directions(friendship):
         trips.remove_follower(owner_id, follower_id)

@@ -16,7 +16,7 @@ from nearbeat.clock import DAY_MS, RETENTION_DAYS, get_current_time
 from nearbeat.errors import NotFoundError
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
-from nearbeat.models.friends import Friendship, FriendshipState, SharePolicy
+from nearbeat.models.friends import OPEN_STATES, Friendship, FriendshipState, SharePolicy
 from nearbeat.models.notifications import Notification, NotificationKind
 from nearbeat.models.readings import ReadingType
 from nearbeat.models.trips import Trip, TripFollower
@@ -214,7 +214,7 @@ def find_visible_friendship(viewer_id: UUID, other_id: UUID) -> Friendship | Non
         select(Friendship)
         .filter_by(user_a_id=user_a_id, user_b_id=user_b_id)
         .join(User, and_(User.id == other_id, User.state == UserState.ACTIVE))
-        .where(Friendship.state.in_([FriendshipState.PENDING, FriendshipState.ACTIVE]))
+        .where(Friendship.state.in_(OPEN_STATES))
     )
 
 
