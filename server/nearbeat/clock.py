@@ -13,3 +13,7 @@ RETENTION_DAYS = 90
 
 def get_current_time() -> int:
     return time.time_ns() // 1_000_000
+
+
+def get_retention_cutoff(now: int) -> int:
+    return now - RETENTION_DAYS * DAY_MS

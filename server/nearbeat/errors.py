@@ -1,5 +1,7 @@
 """Errors that services raise. Each becomes a response with a stable `code`."""
 
+from uuid import UUID
+
 
 class ApiError(Exception):
     status_code = 400
@@ -20,6 +22,11 @@ class ForbiddenError(ApiError):
 
 class NotFoundError(ApiError):
     status_code = 404
+
+
+class FriendNotFoundError(NotFoundError):
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__("friend_not_found", f"User {user_id} is not a friend.")
 
 
 class ConflictError(ApiError):

@@ -95,7 +95,7 @@ def take_events(socket, name):
 
 
 def reload_rows():
-    """Make the test's database session forget the rows that it has loaded."""
+    """Expire the rows that the test's database session has loaded."""
     db.session.expire_all()
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from nearbeat.extensions import db
 from nearbeat.gateways import get_gateways
 from nearbeat.models.notifications import Device, Notification
-from nearbeat.services import notifications
+from nearbeat.services import batches, notifications
 from tests.chat_support import list_bodies, mark_read, send_nudge, send_reaction, send_text
 from tests.support import Phone, create_friend, take_events
 
@@ -162,7 +162,7 @@ def test_notification_stays_pending_when_the_push_sender_fails(viewer, friend):
 
 
 def test_job_deletes_all_expired_notifications_and_no_others(viewer, friend, clock, monkeypatch):
-    monkeypatch.setattr(notifications, "DELETE_BATCH_SIZE", 1)
+    monkeypatch.setattr(batches, "BATCH_SIZE", 1)
     send_text(friend, viewer)
     send_nudge(friend, viewer)
     clock.shift(timedelta(days=1))

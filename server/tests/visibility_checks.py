@@ -98,5 +98,5 @@ def check_event(model, previous_model, viewer, name, payload):
         case "message:new" | "friend:changed" | "sharing:changed", _:
             assert model.are_friends(owner, viewer)
         case _:
-            # Any other event may only tell the phone to reload or forget a member.
+            # Any other event may only tell the phone to reload or remove a member.
             assert set(payload) <= {"friendId"}, name

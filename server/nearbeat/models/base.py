@@ -11,6 +11,8 @@ from nearbeat.extensions import metadata
 
 AnyRow = Row[*tuple[Any, ...]]
 
+MAX_EMAIL_LENGTH = 254
+
 # A binary collation keeps different emoji distinct.
 TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
 

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, String, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from nearbeat.clock import get_current_time
-from nearbeat.models.base import Base, reference_user
+from nearbeat.models.base import MAX_EMAIL_LENGTH, Base, reference_user
 from nearbeat.models.users import User
 
 
@@ -14,7 +14,7 @@ class Moderator(Base):
 
     __tablename__ = "moderators"
 
-    email: Mapped[str] = mapped_column(String(254), primary_key=True)
+    email: Mapped[str] = mapped_column(String(MAX_EMAIL_LENGTH), primary_key=True)
     session_id: Mapped[UUID | None] = mapped_column(unique=True)
     session_expires_at: Mapped[int | None]
 
@@ -31,7 +31,7 @@ class ModerationAction(Base):
     id: Mapped[int] = mapped_column(primary_key=True)
     kind: Mapped[ActionKind]
     # Not a foreign key, so that the entry outlives the moderator.
-    moderator_email: Mapped[str] = mapped_column(String(254))
+    moderator_email: Mapped[str] = mapped_column(String(MAX_EMAIL_LENGTH))
     target_id: Mapped[UUID] = mapped_column(reference_user(), index=True)
     report_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("reports.id", ondelete="SET NULL"), index=True

@@ -5,7 +5,7 @@ from sqlalchemy import String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nearbeat.clock import get_current_time
-from nearbeat.models.base import Base, reference_user
+from nearbeat.models.base import MAX_EMAIL_LENGTH, Base, reference_user
 
 
 class CodePurpose(StrEnum):
@@ -16,7 +16,7 @@ class CodePurpose(StrEnum):
 class SignInCode(Base):
     __tablename__ = "sign_in_codes"
 
-    email: Mapped[str] = mapped_column(String(254), primary_key=True)
+    email: Mapped[str] = mapped_column(String(MAX_EMAIL_LENGTH), primary_key=True)
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
     code_hash: Mapped[str] = mapped_column(String(64))
     attempt_count: Mapped[int]

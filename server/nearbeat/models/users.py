@@ -6,7 +6,9 @@ from sqlalchemy.dialects.mysql import MEDIUMBLOB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nearbeat.clock import get_current_time
-from nearbeat.models.base import Base, reference_user
+from nearbeat.models.base import MAX_EMAIL_LENGTH, Base, reference_user
+
+INVITE_CODE_LENGTH = 8
 
 
 class UserState(StrEnum):
@@ -29,11 +31,11 @@ class User(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # Cleared on deletion, so the address can register again before the purge job runs.
-    email: Mapped[str | None] = mapped_column(String(254), unique=True)
+    email: Mapped[str | None] = mapped_column(String(MAX_EMAIL_LENGTH), unique=True)
     state: Mapped[UserState] = mapped_column(default=UserState.ACTIVE, index=True)
     display_name: Mapped[str] = mapped_column(Text, default="New member")
     avatar_updated_at: Mapped[int | None]
-    invite_code: Mapped[str] = mapped_column(String(8), unique=True)
+    invite_code: Mapped[str] = mapped_column(String(INVITE_CODE_LENGTH), unique=True)
     status_emoji: Mapped[str | None] = mapped_column(Text)
     status_text: Mapped[str | None] = mapped_column(Text)
     status_expires_at: Mapped[int | None] = mapped_column(index=True)

@@ -110,10 +110,9 @@ def notify_heart_rate(
 
 def notify_resumed_sharing(access: Access, stopped_at: int) -> None:
     """Alert the viewer of `access`, who regains data that they lost at `stopped_at`."""
-    shared = access.shared
     if (
         access.has_plus
-        and (shared.heart_rate or shared.vitals or shared.location)
+        and access.can_see_any_data
         and get_current_time() - stopped_at >= MIN_STOP_DURATION_MS
         and list_enabled_rules([access.viewer_id], AlertKind.RESUMED_SHARING)
         and claim_cooldown(access, CooldownKind.RESUMED_SHARING)

@@ -78,8 +78,8 @@ def claim_due_entitlement() -> Entitlement | None:
         .execution_options(populate_existing=True)
     )
     if entitlement is not None:
-        is_forgotten = now - entitlement.expires_at >= entitlements.TOKEN_RETENTION_MS
-        entitlement.next_check_at = None if is_forgotten else now + RETRY_DELAY_MS
+        is_token_expired = now - entitlement.expires_at >= entitlements.TOKEN_RETENTION_MS
+        entitlement.next_check_at = None if is_token_expired else now + RETRY_DELAY_MS
     db.session.commit()
     return entitlement
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import aliased
 
-from nearbeat.errors import NotFoundError
+from nearbeat.errors import FriendNotFoundError
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
 from nearbeat.models.friends import SharePolicy
@@ -88,7 +88,7 @@ def list_chats(viewer_id: UUID) -> ChatList:
 def get_chat(viewer_id: UUID, friend_id: UUID) -> Chat:
     row = db.session.execute(CHAT_QUERY, {"viewer_id": viewer_id, "friend_id": friend_id}).first()
     if row is None:
-        raise NotFoundError("friend_not_found", f"User {friend_id} is not a friend.")
+        raise FriendNotFoundError(friend_id)
     return build_chat(row)
 
 

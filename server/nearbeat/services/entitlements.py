@@ -14,7 +14,7 @@ from nearbeat.services import profiles, users
 
 MIN_CHECK_INTERVAL_MS = 5 * MINUTE_MS
 MAX_CHECK_INTERVAL_MS = 6 * HOUR_MS
-# Google Play forgets a purchase token this long after its expiry.
+# Google Play rejects a purchase token this long after its subscription's expiry.
 TOKEN_RETENTION_MS = 60 * DAY_MS
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from nearbeat.errors import NotFoundError
+from nearbeat.errors import FriendNotFoundError
 from nearbeat.extensions import db
 from nearbeat.models.friends import Friendship, FriendshipState, SharePolicy
 from nearbeat.schemas.friends import FriendEvent
@@ -59,6 +59,6 @@ def remove_friend(user_id: UUID, friend_id: UUID) -> None:
     users.lock_users(user_id, friend_id)
     friendship = find_friendship(user_id, friend_id)
     if friendship is None or friendship.state is not FriendshipState.ACTIVE:
-        raise NotFoundError("friend_not_found", f"User {friend_id} is not a friend.")
+        raise FriendNotFoundError(friend_id)
     end_friendship(friendship, FriendshipState.REMOVED)
     db.session.commit()

@@ -21,7 +21,7 @@ from nearbeat.schemas.history import (
     ValueStatistics,
 )
 from nearbeat.schemas.readings import LatestReadingList
-from nearbeat.services import daily_summaries, latest_readings, users, visibility
+from nearbeat.services import daily_summaries, latest_readings, visibility
 from nearbeat.services.daily_summaries import AGGREGATE_COLUMNS, IS_ON_DATES, summaries
 from nearbeat.services.local_days import get_day_start, get_local_date
 from nearbeat.services.reading_rows import IS_COMPLETE, readings
@@ -65,7 +65,7 @@ BUCKETS_QUERY = (
 
 def get_viewer_access(viewer_id: UUID, owner_id: UUID) -> Access:
     if viewer_id == owner_id:
-        return visibility.get_own_access(users.get_user(owner_id))
+        return visibility.get_own_access(owner_id)
     return visibility.get_access(viewer_id, owner_id)
 
 

@@ -4,7 +4,7 @@ from dataclasses import asdict, dataclass
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from nearbeat.clock import DAY_MS, get_current_time
 from nearbeat.extensions import db
@@ -12,9 +12,8 @@ from nearbeat.gateways import get_gateways
 from nearbeat.models.notifications import Notification, NotificationKind
 from nearbeat.schemas.notifications import NotificationResponse
 from nearbeat.services import visibility
+from nearbeat.services.batches import execute_in_batches
 from nearbeat.services.events import run_after_commit
-
-DELETE_BATCH_SIZE = 1000
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -62,12 +61,4 @@ def delete_for_read_messages(reader_id: UUID, sender_id: UUID, sequence: int) ->
 
 
 def delete_expired_notifications() -> None:
-    batch_query = (
-        select(Notification.id)
-        .where(Notification.expires_at <= get_current_time())
-        .limit(DELETE_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
-    while notification_ids := db.session.scalars(batch_query).all():
-        db.session.execute(delete(Notification).where(Notification.id.in_(notification_ids)))
-        db.session.commit()
+    execute_in_batches(delete(Notification).where(Notification.expires_at <= get_current_time()))

@@ -1,16 +1,12 @@
 """Each user's latest location, which is kept only while somebody may see it."""
 
-from collections import defaultdict
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import delete, select, true, tuple_
 from sqlalchemy.dialects.mysql import insert
 
-from nearbeat.clock import get_current_time
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
-from nearbeat.models.friends import SharePolicy
 from nearbeat.models.locations import LatestLocation
 from nearbeat.models.trips import Trip
 from nearbeat.schemas.locations import Location, LocationUpdateEvent
@@ -89,29 +85,19 @@ def publish_move(viewers: list[Access], previous: Location | None, pin: Location
         publish_pin(viewers[0].owner_id, visible_pin, viewer_ids)
 
 
-def group_viewers(owner_ids: Collection[UUID]) -> defaultdict[UUID, list[Access]]:
-    """Return the viewers of each of `owner_ids`, in one SQL statement."""
-    now = get_current_time()
-    viewers = defaultdict(list)
-    query = visibility.ACCESS_QUERY.where(SharePolicy.owner_id.in_(owner_ids))
-    for row in db.session.execute(query):
-        viewers[row.owner_id].append(visibility.build_access(row, now))
-    return viewers
-
-
 def delete_unshared_pins() -> None:
     """Delete the pins that nobody may see any longer, other than those of active trips."""
-    traveller_ids = select(Trip.user_id).where(Trip.is_active == true())
+    trip_owner_ids = select(Trip.user_id).where(Trip.is_active == true())
     first_page = (
         select(LatestLocation.user_id, *PIN_COLUMNS)
-        .where(LatestLocation.user_id.not_in(traveller_ids))
+        .where(LatestLocation.user_id.not_in(trip_owner_ids))
         .order_by(LatestLocation.user_id)
         .limit(JOB_BATCH_SIZE)
     )
     page = first_page
     while rows := db.session.execute(page).all():
-        viewers = group_viewers([row.user_id for row in rows])
-        # Matching `recorded_at` spares a pin that an upload has replaced in the meantime.
+        viewers = visibility.group_viewers([row.user_id for row in rows])
+        # Matching `recorded_at` excludes a pin that an upload has replaced in the meantime.
         keys = [
             (row.user_id, row.recorded_at)
             for row in rows

@@ -1,6 +1,6 @@
 """Decides which uploaded points are usable."""
 
-from nearbeat.clock import DAY_MS, MAX_CLOCK_SKEW_MS, RETENTION_DAYS
+from nearbeat.clock import MAX_CLOCK_SKEW_MS, get_retention_cutoff
 from nearbeat.schemas.locations import DropReason, PointUpload, PositionFix
 
 MAX_ACCURACY_M = 500
@@ -18,6 +18,6 @@ def find_fix_defect(fix: PositionFix) -> DropReason | None:
 def find_drop_reason(point: PointUpload, now: int) -> DropReason | None:
     if point.recorded_at > now + MAX_CLOCK_SKEW_MS:
         return DropReason.IN_FUTURE
-    if point.recorded_at < now - RETENTION_DAYS * DAY_MS:
+    if point.recorded_at < get_retention_cutoff(now):
         return DropReason.TOO_OLD
     return find_fix_defect(point)

@@ -59,9 +59,14 @@ def get_profile(user_id: UUID) -> Profile:
     return build_profile(users.get_user(user_id))
 
 
+def publish_profile_change(user_id: UUID) -> None:
+    """Tell the devices of `user_id` to reload their profile."""
+    publish_event("profile:changed", ResponseModel(), [user_id])
+
+
 def commit_profile_change(user: User) -> Profile:
     """Commit a change of `user` and tell their devices and friends to reload it."""
-    publish_event("profile:changed", ResponseModel(), [user.id])
+    publish_profile_change(user.id)
     friend_ids = visibility.list_friend_ids(user.id)
     publish_event("friend:changed", FriendEvent(friend_id=user.id), friend_ids)
     db.session.commit()
@@ -102,6 +107,6 @@ def delete_expired_statuses() -> None:
 def regenerate_invite_code(user_id: UUID) -> Profile:
     user = users.lock_user(user_id)
     user.invite_code = users.generate_invite_code()
-    publish_event("profile:changed", ResponseModel(), [user_id])
+    publish_profile_change(user_id)
     db.session.commit()
     return build_profile(user)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
 
-from nearbeat.clock import get_current_time
+from nearbeat.clock import get_current_time, get_retention_cutoff
 from nearbeat.extensions import db
 from nearbeat.models.readings import DailySummary, HealthState, LatestReading, Reading, ReadingType
 from nearbeat.services import (
@@ -16,7 +16,6 @@ from nearbeat.services import (
     visibility,
 )
 from nearbeat.services.reading_rows import readings
-from nearbeat.services.reading_validation import get_retention_cutoff
 
 RETENTION_BATCH_SIZE = 5000
 

@@ -1,6 +1,6 @@
 """Decides which uploaded readings are stored."""
 
-from nearbeat.clock import DAY_MS, MAX_CLOCK_SKEW_MS, RETENTION_DAYS, get_current_time
+from nearbeat.clock import MAX_CLOCK_SKEW_MS, get_current_time, get_retention_cutoff
 from nearbeat.models.readings import TOTAL_TYPES, ReadingType
 from nearbeat.schemas.readings import (
     ReadingBatch,
@@ -21,10 +21,6 @@ VALUE_RANGES = {
     ReadingType.BP_SYS: (40, 300),
     ReadingType.BP_DIA: (20, 200),
 }
-
-
-def get_retention_cutoff(now: int) -> int:
-    return now - RETENTION_DAYS * DAY_MS
 
 
 def partition_batch(

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, delete, func, or_, select
 
-from nearbeat.clock import DAY_MS, RETENTION_DAYS, get_current_time
+from nearbeat.clock import get_current_time, get_retention_cutoff
 from nearbeat.errors import NotFoundError
 from nearbeat.extensions import db
 from nearbeat.models.locations import LocationPoint, Route
@@ -19,7 +19,8 @@ from nearbeat.schemas.route_history import (
     RouteTrip,
     TripPath,
 )
-from nearbeat.services import location_settings, pins, trips, users, visibility
+from nearbeat.services import location_settings, pins, trips, visibility
+from nearbeat.services.batches import execute_in_batches
 from nearbeat.services.visibility import Access
 
 PAGE_SIZE = 30
@@ -53,20 +54,9 @@ def load_path(route_id: UUID) -> list[PathPoint]:
     return [PathPoint(lat=lat, lng=lng, recorded_at=recorded_at) for lat, lng, recorded_at in rows]
 
 
-def load_own_access(user_id: UUID) -> Access:
-    return visibility.get_own_access(users.get_user(user_id))
-
-
-def can_see_path(viewer_id: UUID, trip: Trip) -> bool:
-    if trip.user_id == viewer_id:
-        return trip.started_at >= load_own_access(viewer_id).history_start
-    access = visibility.find_access(viewer_id, trip.user_id)
-    return access is not None and access.trip_id == trip.id
-
-
 def get_trip_path(viewer_id: UUID, trip_id: UUID) -> TripPath:
     trip = db.session.get(Trip, trip_id)
-    if trip is None or not can_see_path(viewer_id, trip):
+    if trip is None or not visibility.can_see_trip_path(viewer_id, trip):
         raise NotFoundError("trip_not_found", f"The user may see no trip {trip_id}.")
     return TripPath(points=load_path(trip_id))
 
@@ -96,7 +86,7 @@ def build_summary(route: Route, trip: Trip | None) -> RouteSummary:
 
 
 def list_routes(user_id: UUID, before: int | None) -> RoutePage:
-    access = load_own_access(user_id)
+    access = visibility.get_own_access(user_id)
     query = select_visible_routes(access).order_by(Route.ended_at.desc()).limit(PAGE_SIZE + 1)
     if before is not None:
         query = query.where(Route.ended_at < before)
@@ -110,7 +100,7 @@ def list_routes(user_id: UUID, before: int | None) -> RoutePage:
 
 
 def load_summary(user_id: UUID, route_id: UUID) -> RouteSummary:
-    query = select_visible_routes(load_own_access(user_id)).where(Route.id == route_id)
+    query = select_visible_routes(visibility.get_own_access(user_id)).where(Route.id == route_id)
     row = db.session.execute(query).first()
     if row is None:
         raise NotFoundError("route_not_found", f"The user has no route {route_id}.")
@@ -159,9 +149,6 @@ def delete_location_history(user_id: UUID) -> None:
 
 def delete_expired_routes() -> None:
     """Delete the routes and trips that started before the retention period, with their points."""
-    cutoff = get_current_time() - RETENTION_DAYS * DAY_MS
+    cutoff = get_retention_cutoff(get_current_time())
     for model in (Trip, Route):
-        query = select(model.id).where(model.started_at < cutoff).limit(DELETION_BATCH_SIZE)
-        while expired_ids := db.session.scalars(query).all():
-            db.session.execute(delete(model).where(model.id.in_(expired_ids)))
-            db.session.commit()
+        execute_in_batches(delete(model).where(model.started_at < cutoff), DELETION_BATCH_SIZE)

@@ -5,11 +5,10 @@ from uuid import UUID
 from sqlalchemy import update
 
 from nearbeat.clock import get_current_time
-from nearbeat.errors import ConflictError, NotFoundError, UnprocessableError
+from nearbeat.errors import ConflictError, FriendNotFoundError, UnprocessableError
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
 from nearbeat.models.friends import SharePolicy
-from nearbeat.schemas.base import ResponseModel
 from nearbeat.schemas.profiles import Profile
 from nearbeat.schemas.sharing import (
     PolicyChangedEvent,
@@ -37,7 +36,7 @@ def update_policy(
     users.lock_users(owner_id, friend_id)
     try:
         previous_access = visibility.get_access(friend_id, owner_id)
-    except NotFoundError:
+    except FriendNotFoundError:
         restrict_suspended_friend(owner_id, friend_id, change)
         raise
     policy = db.session.get_one(SharePolicy, (owner_id, friend_id))
@@ -127,6 +126,6 @@ def set_sharing_paused(owner_id: UUID, is_paused: bool) -> Profile:
 
     for access in visibility.list_viewers(owner_id):
         publish_access_change(previous.get(access.viewer_id, access), access)
-    publish_event("profile:changed", ResponseModel(), [owner_id])
+    profiles.publish_profile_change(owner_id)
     db.session.commit()
     return profiles.build_profile(owner)

@@ -9,7 +9,7 @@ from nearbeat.clock import HOUR_MS, MINUTE_MS, get_current_time
 from nearbeat.extensions import db
 from nearbeat.models.trips import Trip, TripState
 from nearbeat.schemas.locations import Location
-from nearbeat.services import alerts, pins, trip_progress, trip_updates, trips
+from nearbeat.services import alerts, pins, trip_progress, trip_updates, trips, visibility
 from nearbeat.services.visibility import Access
 
 REMINDER_DELAY_MS = 30 * MINUTE_MS
@@ -36,7 +36,7 @@ def claim_active_trips(*conditions: ColumnElement[bool]) -> Iterator[ClaimedTrip
         rows = db.session.execute(
             trips.ACTIVE_TRIPS_QUERY.where(Trip.id.in_(batch_ids), *conditions)
         ).all()
-        viewers = pins.group_viewers([row.Trip.user_id for row in rows])
+        viewers = visibility.group_viewers([row.Trip.user_id for row in rows])
         for row in rows:
             followers = trip_updates.filter_followers(row.Trip, viewers[row.Trip.user_id])
             yield ClaimedTrip(row.Trip, pins.build_pin(row), followers)

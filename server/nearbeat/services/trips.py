@@ -12,7 +12,7 @@ from nearbeat.models.locations import LatestLocation
 from nearbeat.models.trips import Trip, TripFollower, TripState
 from nearbeat.models.users import User
 from nearbeat.schemas.trips import ActiveTrip, FollowedTrip, OwnTrip
-from nearbeat.services import pins, route_recording, trip_updates, visibility
+from nearbeat.services import pins, route_recording, trip_updates, users, visibility
 from nearbeat.services.visibility import Access
 
 ACTIVE_TRIPS_QUERY = (
@@ -67,9 +67,7 @@ def lock_participants(trip_ids: Collection[UUID]) -> None:
             select(TripFollower.follower_id).where(TripFollower.trip_id.in_(trip_ids)),
         )
     ).all()
-    db.session.execute(
-        select(User.id).where(User.id.in_(user_ids)).order_by(User.id).with_for_update()
-    )
+    db.session.execute(users.build_lock_query(user_ids).with_only_columns(User.id))
 
 
 def close_trip(trip: Trip, state: TripState, ended_at: int | None = None) -> None:

@@ -1,16 +1,16 @@
 """User rows: creation, lookup and locking."""
 
 import secrets
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from nearbeat.extensions import db
-from nearbeat.models.users import User
+from nearbeat.models.users import INVITE_CODE_LENGTH, User
 
 # Omits the look-alike characters 0, O, 1, I and L.
 INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-INVITE_CODE_LENGTH = 8
 
 
 def generate_invite_code() -> str:
@@ -28,19 +28,15 @@ def get_user(user_id: UUID) -> User:
     return db.session.get_one(User, user_id)
 
 
-def lock_users(*user_ids: UUID) -> dict[UUID, User]:
-    """Lock and reload the rows of `user_ids`, in primary key order to prevent deadlocks.
+def build_lock_query(user_ids: Collection[UUID]) -> Select[User]:
+    """Build the query that locks `user_ids`, in primary key order to prevent deadlocks."""
+    return select(User).where(User.id.in_(user_ids)).order_by(User.id).with_for_update()
 
-    A write takes this lock first, on every user whose data it changes.
-    """
-    users = db.session.scalars(
-        select(User)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    )
-    return {user.id: user for user in users}
+
+def lock_users(*user_ids: UUID) -> dict[UUID, User]:
+    """Lock and reload `user_ids`. A write does this first, for every user whose data it changes."""
+    query = build_lock_query(user_ids).execution_options(populate_existing=True)
+    return {user.id: user for user in db.session.scalars(query)}
 
 
 def lock_user(user_id: UUID) -> User:

@@ -5,6 +5,8 @@ what may a viewer see of an owner (`get_access`), and who may receive an owner's
 update (`list_viewers`). Timed sharing and Plus expire here, on read.
 """
 
+from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -13,7 +15,7 @@ from sqlalchemy import Select, and_, bindparam, select, true
 from sqlalchemy.orm import aliased
 
 from nearbeat.clock import DAY_MS, RETENTION_DAYS, get_current_time
-from nearbeat.errors import NotFoundError
+from nearbeat.errors import FriendNotFoundError
 from nearbeat.extensions import db
 from nearbeat.models.base import AnyRow
 from nearbeat.models.friends import OPEN_STATES, Friendship, FriendshipState, SharePolicy
@@ -23,6 +25,7 @@ from nearbeat.models.trips import Trip, TripFollower
 from nearbeat.models.users import Plan, User, UserState, resolve_plan
 from nearbeat.schemas.locations import Location
 from nearbeat.schemas.sharing import SharedData
+from nearbeat.services import users
 from nearbeat.services.location_grid import snap_to_grid
 
 HISTORY_DAYS = {Plan.FREE: 7, Plan.PLUS: RETENTION_DAYS}
@@ -54,6 +57,10 @@ class Access:
     @property
     def history_start(self) -> int:
         return self.evaluated_at - self.history_days * DAY_MS
+
+    @property
+    def can_see_any_data(self) -> bool:
+        return self.shared.heart_rate or self.shared.vitals or self.shared.location
 
     def can_see_type(self, reading_type: ReadingType) -> bool:
         return self.shared.heart_rate if reading_type is ReadingType.HR else self.shared.vitals
@@ -173,6 +180,14 @@ def list_viewers(owner_id: UUID) -> list[Access]:
     return load_access(VIEWERS_QUERY, owner_id=owner_id)
 
 
+def group_viewers(owner_ids: Collection[UUID]) -> defaultdict[UUID, list[Access]]:
+    """Return the viewers of each of `owner_ids`, in one SQL statement."""
+    viewers = defaultdict(list)
+    for access in load_access(ACCESS_QUERY.where(SharePolicy.owner_id.in_(owner_ids))):
+        viewers[access.owner_id].append(access)
+    return viewers
+
+
 def list_friend_ids(user_id: UUID) -> list[UUID]:
     return [access.viewer_id for access in list_viewers(user_id)]
 
@@ -186,19 +201,19 @@ def get_access(viewer_id: UUID, owner_id: UUID) -> Access:
     """Like `find_access`, but raise unless the two are friends."""
     access = find_access(viewer_id, owner_id)
     if access is None:
-        raise NotFoundError("friend_not_found", f"User {owner_id} is not a friend.")
+        raise FriendNotFoundError(owner_id)
     return access
 
 
-def get_own_access(user: User) -> Access:
-    """Return the access of `user` to their own data: everything, within their plan's window."""
+def get_own_access(user_id: UUID) -> Access:
+    """Return the access of `user_id` to their own data: all of it, within their plan's window."""
     return Access(
-        owner_id=user.id,
-        viewer_id=user.id,
+        owner_id=user_id,
+        viewer_id=user_id,
         shared=SharedData(
             heart_rate=True, vitals=True, location=True, is_location_approximate=False, trips=True
         ),
-        has_plus=user.plan is Plan.PLUS,
+        has_plus=users.get_user(user_id).plan is Plan.PLUS,
         location_enabled_at=0,
         location_precise_since=0,
         trip_id=None,
@@ -220,6 +235,13 @@ def find_visible_friendship(viewer_id: UUID, other_id: UUID) -> Friendship | Non
 
 def can_see_avatar(viewer_id: UUID, owner_id: UUID) -> bool:
     return viewer_id == owner_id or find_visible_friendship(viewer_id, owner_id) is not None
+
+
+def can_see_trip_path(viewer_id: UUID, trip: Trip) -> bool:
+    if trip.user_id == viewer_id:
+        return trip.started_at >= get_own_access(viewer_id).history_start
+    access = find_access(viewer_id, trip.user_id)
+    return access is not None and access.trip_id == trip.id
 
 
 def can_receive_notification(notification: Notification) -> bool:
@@ -244,7 +266,7 @@ def can_receive_notification(notification: Notification) -> bool:
         case NotificationKind.HR_HIGH | NotificationKind.HR_LOW:
             return access.has_plus and shared.heart_rate
         case NotificationKind.RESUMED_SHARING:
-            return access.has_plus and (shared.heart_rate or shared.vitals or shared.location)
+            return access.has_plus and access.can_see_any_data
         case NotificationKind.TRIP_STARTED:
             return access.trip_id == notification.trip_id
         case NotificationKind.TRIP_LATE:
