@@ -94,6 +94,10 @@ def take_events(socket, name):
     return [event["args"][0] for event in socket.get_received() if event["name"] == name]
 
 
+def take_event_names(socket):
+    return [event["name"] for event in socket.get_received()]
+
+
 def reload_rows():
     """Expire the rows that the test's database session has loaded."""
     db.session.expire_all()

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from tests.chat_support import get_page, send_text
 from tests.location_support import find_active_trip, start_trip
-from tests.support import create_friend, run_concurrently
+from tests.support import create_friend, run_concurrently, take_event_names
 
 
 def send_request(sender, recipient):
@@ -11,10 +11,6 @@ def send_request(sender, recipient):
 
 def list_blocked_names(phone):
     return [person["displayName"] for person in phone.get("/blocks").json["people"]]
-
-
-def take_event_names(socket):
-    return [event["name"] for event in socket.get_received()]
 
 
 def test_block_removes_each_from_the_circle_of_the_other(viewer, friend):

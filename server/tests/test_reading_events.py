@@ -9,7 +9,13 @@ from nearbeat.extensions import db
 from nearbeat.models.notifications import Notification
 from nearbeat.services import alerts
 from tests.reading_support import build_pressure, build_reading, upload_readings
-from tests.support import create_friend, create_phone, run_concurrently, take_events
+from tests.support import (
+    create_friend,
+    create_phone,
+    run_concurrently,
+    take_event_names,
+    take_events,
+)
 
 
 @pytest.fixture
@@ -24,10 +30,6 @@ def notify_heart_rate(monkeypatch):
     mock = Mock()
     monkeypatch.setattr(alerts, "notify_heart_rate", mock)
     return mock
-
-
-def take_event_names(socket):
-    return [event["name"] for event in socket.get_received()]
 
 
 def test_new_reading_reaches_the_viewer(viewer, owner):
