@@ -60,10 +60,7 @@ module.exports = defineConfig([
 			'import/order': [
 				'error',
 				{
-					groups: [
-						['builtin', 'external'],
-						['internal', 'parent', 'sibling', 'index'],
-					],
+					groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
 					pathGroups: [{ pattern: '@/**', group: 'internal' }],
 					pathGroupsExcludedImportTypes: [],
 					alphabetize: { order: 'asc', caseInsensitive: true },

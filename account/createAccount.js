@@ -1,5 +1,10 @@
 import EventEmitter from 'eventemitter3';
 
+import { showErrorToast } from '@/lib/toast';
+import { createCachePersistence } from '@/queries/cachePersistence';
+import { createQueryClient } from '@/queries/queryClient';
+import { createOutbox } from '@/sync/outbox';
+
 import { connectBilling } from './connectBilling';
 import { connectCircle } from './connectCircle';
 import { connectHealth } from './connectHealth';
@@ -11,10 +16,6 @@ import { connectSharing } from './connectSharing';
 import { connectTrips } from './connectTrips';
 import { connectWatch } from './connectWatch';
 import { connectWidgets } from './connectWidgets';
-import { showErrorToast } from '@/lib/toast';
-import { createCachePersistence } from '@/queries/cachePersistence';
-import { createQueryClient } from '@/queries/queryClient';
-import { createOutbox } from '@/sync/outbox';
 
 /** Runs all `handlers`; one that fails does not stop the others. */
 async function runHandlers(handlers) {

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
 
-import { openLiveAccount } from './openLiveAccount';
-import { openPreviewAccount } from './openPreviewAccount';
 import { deleteAccountData } from '@/stores/accountStorage';
 import { clearWidgets } from '@/sync/widgetSync';
+
+import { openLiveAccount } from './openLiveAccount';
+import { openPreviewAccount } from './openPreviewAccount';
 
 /** The system keeps these registrations across launches, and restores them from a backup. */
 function stopBackgroundWork({ background, health, location }) {

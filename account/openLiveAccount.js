@@ -1,10 +1,11 @@
-import { createAccount } from './createAccount';
 import { createAuthorizedClient } from '@/api/client';
 import { createApi } from '@/api/createApi';
 import { createSocket } from '@/api/socket';
 import { SECOND_MS } from '@/constants/time';
 import { refetchProfile } from '@/queries/profile';
 import { createAccountStorage } from '@/stores/accountStorage';
+
+import { createAccount } from './createAccount';
 
 const PROBE_INTERVAL_MS = 10 * SECOND_MS;
 

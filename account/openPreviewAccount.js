@@ -1,4 +1,3 @@
-import { createAccount } from './createAccount';
 import { METRICS } from '@/constants/metrics';
 import { SECOND_MS } from '@/constants/time';
 import { showErrorToast } from '@/lib/toast';
@@ -10,6 +9,8 @@ import { getTripState } from '@/preview/trips';
 import { createAccountStorage } from '@/stores/accountStorage';
 import { createConnectionStore } from '@/stores/connection';
 import { createMemoryStorage } from '@/stores/memoryStorage';
+
+import { createAccount } from './createAccount';
 
 const TRIP_UPDATE_INTERVAL_MS = 2 * SECOND_MS;
 

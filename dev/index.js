@@ -3,9 +3,10 @@ import './browser.css';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
+import { createApp } from '@/createApp';
+
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { addDeveloperPanel } from './panel/addDeveloperPanel';
-import { createApp } from '@/createApp';
 
 // End-to-end tests set these options before the bundle loads.
 const { serverUrl, hasPanel } = {

@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
 
+import { formatFriendDistance } from '@/lib/distance';
+
 import { useAccount } from './useAccount';
 import { useNow } from './useNow';
-import { formatFriendDistance } from '@/lib/distance';
 
 /**
  * Returns how far away a friend's `location` is, or undefined without one. A move of the phone

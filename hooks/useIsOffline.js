@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useAccount } from './useAccount';
 import { selectIsOffline } from '@/stores/connection';
+
+import { useAccount } from './useAccount';
 
 export function useIsOffline() {
 	return useStore(useAccount().connection, selectIsOffline);

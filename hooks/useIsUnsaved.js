@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useIsOffline } from './useIsOffline';
 import { SECOND_MS } from '@/constants/time';
+
+import { useIsOffline } from './useIsOffline';
 
 const NOTICE_DELAY_MS = 2 * SECOND_MS;
 

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { useApp } from './useApp';
 import { clearToast, showErrorToast } from '@/lib/toast';
 import { createAccountRequiredError } from '@/preview/refusal';
+
+import { useApp } from './useApp';
 
 /** Tells whether Preview mode is open. It also works in a portal and outside `app/(account)`. */
 export function useIsPreview() {

@@ -1,7 +1,8 @@
-import { USER_ID } from './builders';
 import { METRICS } from '@/constants/metrics';
 import { createAccountStorage } from '@/stores/accountStorage';
 import { createPersistedStore } from '@/stores/persistedStore';
+
+import { USER_ID } from './builders';
 
 /** Prepares a phone, in `beforeLaunch`, on which the user has turned `enabledMetrics` on. */
 export async function enableHealthImport({ health, storage }, enabledMetrics = METRICS) {

@@ -1,12 +1,13 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildProfile, TOKENS } from './builders';
-import { createFakeServer } from './fakeServer';
 import { createApp } from '@/createApp';
 import { createFakeAdapters } from '@/dev/fakes/createFakeAdapters';
 import { createMemoryStorage } from '@/stores/memoryStorage';
 import { TOKENS_KEY } from '@/stores/session';
+
+import { buildProfile, TOKENS } from './builders';
+import { createFakeServer } from './fakeServer';
 
 let runningApp;
 

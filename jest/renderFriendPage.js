@@ -1,8 +1,9 @@
+import { RANGE_DAYS } from '@/constants/metrics';
+import { MINUTE_MS } from '@/constants/time';
+
 import { buildFriend } from './builders';
 import { buildHistory, buildPoint, buildReading, TODAY } from './readingBuilders';
 import { renderApp } from './renderApp';
-import { RANGE_DAYS } from '@/constants/metrics';
-import { MINUTE_MS } from '@/constants/time';
 
 const POINTS_BY_RANGE = {
 	day: [buildPoint(TODAY, 61, 99, { minuteOfDay: 60 })],

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildFriend } from './builders';
 import { MINUTE_MS } from '@/constants/time';
+
+import { buildFriend } from './builders';
 
 /** A walk to Union Station, half done, with 12 minutes left. */
 export function buildTrip(fields) {

@@ -1,6 +1,7 @@
-import { buildFriend } from './builders';
 import { MINUTE_MS } from '@/constants/time';
 import { buildSnapshot } from '@/lib/widgetSnapshot';
+
+import { buildFriend } from './builders';
 
 export const OWN_POSITION = { lat: 43.65, lng: -79.38 };
 

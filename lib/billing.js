@@ -1,6 +1,7 @@
+import { PRODUCTS } from '@/constants/billing';
+
 import { isRefusal } from './errors';
 import { formatCount } from './text';
-import { PRODUCTS } from '@/constants/billing';
 
 /** A failed call to the phone's store. `code` is a key of `ERROR_MESSAGES`. */
 export class BillingError extends Error {

@@ -1,8 +1,9 @@
 import { getCalendars } from 'expo-localization';
 
-import { buildRangeParts, buildValueParts, formatValueParts } from './readingText';
 import { BUCKET_MINUTES, DAILY_METRICS, RANGE_DAYS, TOTAL_METRICS } from '@/constants/metrics';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
+
+import { buildRangeParts, buildValueParts, formatValueParts } from './readingText';
 
 const HOUR_LABEL_INTERVAL_MS = 6 * HOUR_MS;
 const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';

@@ -1,7 +1,8 @@
 /** @typedef {import('@/api/schema').components['schemas']['Circle.Friend']} Friend */
 
-import { getTripExpiry } from './trips';
 import { SHARING_TYPES, TIMED_SHARING_TYPES } from '@/constants/sharing';
+
+import { getTripExpiry } from './trips';
 
 /**
  * Drops the data of `friend` that `friend.access` does not allow. Every change to a cached friend

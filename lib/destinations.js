@@ -3,9 +3,10 @@
  * for a bundled place, "home" or "work" for a saved one, and "pin" for any other dropped pin.
  */
 
+import { PLACES } from '@/constants/places';
+
 import { getDistanceM } from './geo';
 import { ARRIVAL_RADIUS_M } from './trips';
-import { PLACES } from '@/constants/places';
 
 export const SAVED_DESTINATION_NAMES = { home: 'Home', work: 'Work' };
 

@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS } from '@/constants/time';
+
 import { formatDistance, formatRoundedDistance, getDistanceM } from './geo';
 import { formatAge, formatClockTime } from './time';
-import { DAY_MS, HOUR_MS } from '@/constants/time';
 
 const NEARBY_DISTANCE_M = 50;
 

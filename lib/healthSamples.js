@@ -1,8 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import { getLocalDate } from './time';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
+
+import { getLocalDate } from './time';
 
 /**
  * @typedef {object} HealthSample

@@ -1,8 +1,9 @@
 /** @typedef {{ lat: number, lng: number, accuracyM: number, recordedAt: number }} Point */
 
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+
 import { getDistanceM } from './geo';
 import { ARRIVAL_RADIUS_M, getDestination, getTripExpiry } from './trips';
-import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 
 const MAX_ACCURACY_M = 500;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;

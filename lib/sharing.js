@@ -2,9 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { formatClockTime } from './time';
 import { TIMED_SHARING_TYPES } from '@/constants/sharing';
 import { HOUR_MS } from '@/constants/time';
+
+import { formatClockTime } from './time';
 
 const getNextMidnight = (now) => addDays(startOfDay(now), 1).getTime();
 

@@ -1,8 +1,9 @@
 import { formatISO } from 'date-fns/formatISO';
 import { getCalendars } from 'expo-localization';
 
-import { formatCount } from './text';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
+
+import { formatCount } from './text';
 
 /** Returns "just now", "14 min ago", "6 h ago" or "2 days ago". */
 export function formatAge(instant, now) {

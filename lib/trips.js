@@ -1,7 +1,8 @@
 /** @typedef {import('@/api/schema').components['schemas']['FollowedTrip']} Trip */
 
-import { formatClockTime } from './time';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
+
+import { formatClockTime } from './time';
 
 /** The server refuses a destination within this distance, and counts it as an arrival. */
 export const ARRIVAL_RADIUS_M = 100;

@@ -1,11 +1,12 @@
+import { RANGE_DAYS } from '@/constants/metrics';
+import { DAY_MS } from '@/constants/time';
+
 import { getAvatarColor } from './avatarColor';
 import { removeUnsharedData } from './circle';
 import { formatFriendDistance } from './distance';
 import { formatDistance, getBounds, getDistanceM } from './geo';
 import { getInitial } from './text';
 import { getTripExpiry, getTripProgress, isTripLate, TRAVEL_PHRASES } from './trips';
-import { RANGE_DAYS } from '@/constants/metrics';
-import { DAY_MS } from '@/constants/time';
 
 export const APP_URL = 'nearbeat://';
 

@@ -1,6 +1,7 @@
-import { DAD, JONAS, MAYA, PRIYA, THEO, USER } from './people';
 import { MINUTE_MS } from '@/constants/time';
 import { sortChats } from '@/lib/chats';
+
+import { DAD, JONAS, MAYA, PRIYA, THEO, USER } from './people';
 
 /** A message is `[sender, minutes before Preview opened, body, kind]`, and "text" by default. */
 const THREADS = [

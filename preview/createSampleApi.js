@@ -1,13 +1,14 @@
 import { Platform } from 'react-native';
 
+import { DAY_MS, RETENTION_DAYS } from '@/constants/time';
+import { ApiError } from '@/lib/errors';
+
 import { createSampleChatsApi } from './chats';
 import { buildFriends, buildProfile, MAYA, REQUESTER } from './people';
 import { buildHistory, buildLatestReadingList, generateLatestReadings } from './readings';
 import { refuseAction } from './refusal';
 import { buildRoutes } from './routes';
 import { estimateTrip, getTripState } from './trips';
-import { DAY_MS, RETENTION_DAYS } from '@/constants/time';
-import { ApiError } from '@/lib/errors';
 
 /** The calls of `createApi` that the user triggers to change something. */
 const REFUSED_CALLS = [

@@ -1,10 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 
-import { DAD, JONAS, MAYA, PRIYA, THEO, USER } from './people';
 import { BUCKET_MINUTES, METRICS, PRESSURE_TYPES, RANGE_DAYS } from '@/constants/metrics';
 import { MINUTE_MS } from '@/constants/time';
 import { getLocalDate } from '@/lib/time';
+
+import { DAD, JONAS, MAYA, PRIYA, THEO, USER } from './people';
 
 /** Each person's typical values, and their latest heart rate, `ageMin` before Preview opened. */
 const BASELINES = {

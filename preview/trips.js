@@ -1,7 +1,8 @@
-import { buildPath, getTravelDurationMs, slicePath } from './paths';
 import { MINUTE_MS } from '@/constants/time';
 import { getDistanceM } from '@/lib/geo';
 import { TRAVEL_PHRASES } from '@/lib/trips';
+
+import { buildPath, getTravelDurationMs, slicePath } from './paths';
 
 const MODE = 'cycle';
 const CORNERS = [

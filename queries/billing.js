@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { useAccount } from '@/hooks/useAccount';
+
 import { updateQueryData } from './cacheUpdates';
 import { refetchCircle } from './circle';
 import { PROFILE_KEY } from './profile';
-import { useAccount } from '@/hooks/useAccount';
 
 const PRODUCTS_KEY = ['products'];
 const ENTITLEMENT_KEY = ['entitlement'];

@@ -5,9 +5,10 @@ import {
 	persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
+import { DAY_MS, RETENTION_DAYS } from '@/constants/time';
+
 import { keepFirstPage } from './cacheUpdates';
 import { isFriendKey } from './friendData';
-import { DAY_MS, RETENTION_DAYS } from '@/constants/time';
 
 const CACHE_KEY = 'cache';
 // Android cannot read a stored value of more than 2 MB.

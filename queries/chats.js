@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { replaceQueryData, updateQueryData } from './cacheUpdates';
 import { useAccount } from '@/hooks/useAccount';
 import { getLastSequence, sortChats } from '@/lib/chats';
+
+import { replaceQueryData, updateQueryData } from './cacheUpdates';
 
 const CHATS_KEY = ['chats'];
 

@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { replaceQueryData, updateQueryData } from './cacheUpdates';
 import { useAccount } from '@/hooks/useAccount';
 import { applyExpiry, intersectAccess, removeUnsharedData, sortFriends } from '@/lib/circle';
+
+import { replaceQueryData, updateQueryData } from './cacheUpdates';
 
 export const CIRCLE_KEY = ['circle'];
 

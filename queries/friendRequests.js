@@ -1,7 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { refetchCircle } from './circle';
 import { useAccount } from '@/hooks/useAccount';
+
+import { refetchCircle } from './circle';
 
 const FRIEND_REQUESTS_KEY = ['friendRequests'];
 

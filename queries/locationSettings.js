@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { replaceQueryData } from './cacheUpdates';
 import { useAccount } from '@/hooks/useAccount';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { waitUntilSent } from '@/sync/sharingChanges';
+
+import { replaceQueryData } from './cacheUpdates';
 
 export const LOCATION_SETTINGS_KEY = ['locationSettings'];
 

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { clearUnreadCount, updateCachedChat } from './chats';
-import { addMessageToThread, addReadReceiptToThread } from './threads';
 import { useAccount } from '@/hooks/useAccount';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { getLastSequence } from '@/lib/chats';
+
+import { clearUnreadCount, updateCachedChat } from './chats';
+import { addMessageToThread, addReadReceiptToThread } from './threads';
 
 /** Builds the predicate for the outbox items of `kind` that are addressed to `friendId`. */
 export function matchChatItems(kind, friendId) {

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { replaceQueryData } from './cacheUpdates';
-import { PROFILE_KEY, useProfile } from './profile';
 import { useAccount } from '@/hooks/useAccount';
 import { useApp } from '@/hooks/useApp';
+
+import { replaceQueryData } from './cacheUpdates';
+import { PROFILE_KEY, useProfile } from './profile';
 
 /** Tells whether the account is new, or has just signed in on this phone and needs its permissions. */
 export function useNeedsOnboarding() {

@@ -1,9 +1,10 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { useAccount } from '@/hooks/useAccount';
+
 import { removeOwnReadings } from './readings';
 import { removeRoutes } from './routes';
-import { useAccount } from '@/hooks/useAccount';
 
 const EXPORT_KEY = ['exportData'];
 

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { replaceQueryData, updateQueryData } from './cacheUpdates';
-import { refetchCircle, updateCachedFriend } from './circle';
-import { buildFriendKey } from './friendData';
-import { refetchProfile } from './profile';
 import { METRICS } from '@/constants/metrics';
 import { useAccount } from '@/hooks/useAccount';
 import { getMetric, getSharingType, mergeReading } from '@/lib/readings';
 import { getLocalDate } from '@/lib/time';
+
+import { replaceQueryData, updateQueryData } from './cacheUpdates';
+import { refetchCircle, updateCachedFriend } from './circle';
+import { buildFriendKey } from './friendData';
+import { refetchProfile } from './profile';
 
 export const OWN_READINGS_KEY = ['readings', 'latest'];
 const OWN_HISTORY_KEY = ['readings', 'history'];

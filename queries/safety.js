@@ -1,10 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useAccount } from '@/hooks/useAccount';
+
 import { replaceQueryData } from './cacheUpdates';
 import { removeCachedFriend } from './circle';
 import { refetchFriendRequests } from './friendRequests';
-import { useAccount } from '@/hooks/useAccount';
 
 const BLOCKS_KEY = ['blocks'];
 

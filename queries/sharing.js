@@ -2,11 +2,12 @@ import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { refetchCircle, updateCachedFriend } from './circle';
 import { useAccount } from '@/hooks/useAccount';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { ApiError } from '@/lib/errors';
 import { applyPolicyChange } from '@/lib/sharing';
+
+import { refetchCircle, updateCachedFriend } from './circle';
 
 /**
  * Returns the policy for `friend` as the user last chose it, and `unsentChange`, the fields that

@@ -1,12 +1,13 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
+import { useAccount } from '@/hooks/useAccount';
+import { useOutboxItems } from '@/hooks/useOutboxItems';
+import { waitUntilSent } from '@/sync/sharingChanges';
+
 import { replaceQueryData } from './cacheUpdates';
 import { PROFILE_KEY, useProfile } from './profile';
 import { rethrowExtensionError } from './sharing';
 import { ACTIVE_TRIP_KEY, finishTrip } from './trips';
-import { useAccount } from '@/hooks/useAccount';
-import { useOutboxItems } from '@/hooks/useOutboxItems';
-import { waitUntilSent } from '@/sync/sharingChanges';
 
 const RESUME_KEY = ['resumeSharing'];
 

@@ -1,5 +1,6 @@
-import { useProfile, useProfileMutation } from './profile';
 import { useNow } from '@/hooks/useNow';
+
+import { useProfile, useProfileMutation } from './profile';
 
 /** Returns the user's own status until it expires. */
 export function useOwnStatus() {

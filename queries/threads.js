@@ -1,11 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useAccount } from '@/hooks/useAccount';
+import { applyReadReceipt, getLastSequence, insertMessage, isPageComplete } from '@/lib/chats';
+
 import { keepFirstPage, updateQueryData } from './cacheUpdates';
 import { useFriend } from './circle';
 import { buildFriendKey } from './friendData';
-import { useAccount } from '@/hooks/useAccount';
-import { applyReadReceipt, getLastSequence, insertMessage, isPageComplete } from '@/lib/chats';
 
 // Each thread costs a request at the first wake-up, and space in the stored cache.
 const MAX_CACHED_THREAD_COUNT = 20;

@@ -1,13 +1,14 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { replaceQueryData } from './cacheUpdates';
-import { getCachedFriends, refetchCircle, revokeCachedData, updateCachedFriend } from './circle';
-import { buildFriendKey } from './friendData';
 import { MINUTE_MS } from '@/constants/time';
 import { useAccount } from '@/hooks/useAccount';
 import { addRecentDestination } from '@/lib/destinations';
 import { isCurrentUpdate } from '@/lib/trips';
+
+import { replaceQueryData } from './cacheUpdates';
+import { getCachedFriends, refetchCircle, revokeCachedData, updateCachedFriend } from './circle';
+import { buildFriendKey } from './friendData';
 
 export const ACTIVE_TRIP_KEY = ['activeTrip'];
 

@@ -1,10 +1,11 @@
-import { readChangedTotals } from './healthTotals';
-import { enqueueReadings, isReadingQueueFull } from './readingQueue';
-import { createSerialTask } from './serialTask';
 import { TOTAL_METRICS } from '@/constants/metrics';
 import { DAY_MS, MINUTE_MS, RETENTION_DAYS } from '@/constants/time';
 import { convertToReading, selectNewestSamples } from '@/lib/healthSamples';
 import { createPersistedStore } from '@/stores/persistedStore';
+
+import { readChangedTotals } from './healthTotals';
+import { enqueueReadings, isReadingQueueFull } from './readingQueue';
+import { createSerialTask } from './serialTask';
 
 /**
  * @typedef {import('@/lib/healthSamples').HealthSample} HealthSample

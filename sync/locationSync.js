@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
 
-import { createLocationSensor } from './locationSensor';
-import { createLocationUploader } from './locationUploader';
 import { MINUTE_MS } from '@/constants/time';
 import { findPermissionIssue, isAtDestination, isPermissionGranted } from '@/lib/locationRules';
+
+import { createLocationSensor } from './locationSensor';
+import { createLocationUploader } from './locationUploader';
 
 const MIN_WAKE_INTERVAL_MS = 5 * MINUTE_MS;
 

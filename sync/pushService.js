@@ -1,5 +1,6 @@
-import { createSerialTask } from './serialTask';
 import { createPersistedStore } from '@/stores/persistedStore';
+
+import { createSerialTask } from './serialTask';
 
 // The server returns at most 100 pending notifications.
 const MAX_RECEIVED_ID_COUNT = 300;

@@ -1,7 +1,8 @@
-import { Avatar, COMPACT_HEIGHT, FlexibleColumn, Frame, Label, Measurement, Row } from './parts';
-import { SetupPrompt } from './SetupPrompt';
 import { formatClockTime } from '@/lib/time';
 import { APP_URL } from '@/lib/widgetSnapshot';
+
+import { Avatar, COMPACT_HEIGHT, FlexibleColumn, Frame, Label, Measurement, Row } from './parts';
+import { SetupPrompt } from './SetupPrompt';
 
 function describePin(pin) {
 	if (!pin) return 'No recent location';

@@ -1,8 +1,9 @@
+import { formatClockTime } from '@/lib/time';
+import { APP_URL } from '@/lib/widgetSnapshot';
+
 import { Disc, FlexibleColumn, Frame, Label, PADDING, Row } from './parts';
 import { Radar } from './Radar';
 import { SetupPrompt } from './SetupPrompt';
-import { formatClockTime } from '@/lib/time';
-import { APP_URL } from '@/lib/widgetSnapshot';
 
 const ROW_HEIGHT = 42;
 const MAX_ROW_COUNT = 5;

@@ -1,7 +1,8 @@
-import { Frame, Icon, Label, Measurement, Row } from './parts';
-import { SetupPrompt } from './SetupPrompt';
 import { formatClockTime } from '@/lib/time';
 import { APP_URL } from '@/lib/widgetSnapshot';
+
+import { Frame, Icon, Label, Measurement, Row } from './parts';
+import { SetupPrompt } from './SetupPrompt';
 
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
 

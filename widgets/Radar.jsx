@@ -1,8 +1,9 @@
 import { OverlapWidget, SvgWidget } from 'react-native-android-widget';
 
+import { getBearing } from '@/lib/geo';
+
 import { buildSvg } from './icons';
 import { Avatar, Label } from './parts';
-import { getBearing } from '@/lib/geo';
 
 const PIN_SIZE = 24;
 const HALO_RADIUS = 17;

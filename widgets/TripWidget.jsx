@@ -1,10 +1,11 @@
 import { FlexWidget, OverlapWidget } from 'react-native-android-widget';
 
+import { formatClockTime } from '@/lib/time';
+import { APP_URL } from '@/lib/widgetSnapshot';
+
 import { Avatar, Disc, FlexibleColumn, Frame, Icon, Label, PADDING, Row } from './parts';
 import { SetupPrompt } from './SetupPrompt';
 import { formatTripProgress, getEtaLabel } from './tripText';
-import { formatClockTime } from '@/lib/time';
-import { APP_URL } from '@/lib/widgetSnapshot';
 
 const TRIP_HEIGHT = 96;
 const MIN_WIDTH_FOR_AVATAR = 290;

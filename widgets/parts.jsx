@@ -1,8 +1,9 @@
 import { PixelRatio } from 'react-native';
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
-import { buildIconSvg } from './icons';
 import { fontFamily } from '@/constants/typography.json';
+
+import { buildIconSvg } from './icons';
 
 export const PADDING = 12;
 /** A widget below this height uses smaller values and icons. */

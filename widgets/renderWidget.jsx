@@ -1,9 +1,10 @@
+import palette from '@/constants/palette.json';
+import { removeExpiredItems } from '@/lib/widgetSnapshot';
+
 import { FriendDistanceWidget } from './FriendDistanceWidget';
 import { FriendsMapWidget } from './FriendsMapWidget';
 import { HeartRateWidget } from './HeartRateWidget';
 import { TripWidget } from './TripWidget';
-import palette from '@/constants/palette.json';
-import { removeExpiredItems } from '@/lib/widgetSnapshot';
 
 // The library calls these as plain functions: they cannot use hooks, fragments or return null.
 const WIDGETS = {

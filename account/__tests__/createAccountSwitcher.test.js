@@ -1,9 +1,10 @@
-import { createAccountSwitcher } from '../createAccountSwitcher';
 import { createFakeAdapters } from '@/dev/fakes/createFakeAdapters';
 import { TOKENS, USER_ID } from '@/jest/builders';
 import { createConnectionStore } from '@/stores/connection';
 import { createMemoryStorage } from '@/stores/memoryStorage';
 import { createSession } from '@/stores/session';
+
+import { createAccountSwitcher } from '../createAccountSwitcher';
 
 let accounts;
 let adapters;

@@ -1,9 +1,10 @@
 import { AppState } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 
-import { health } from '../health.android';
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { countDistinctInstants, setUpHealthImport } from '@/jest/healthImport';
+
+import { health } from '../health.android';
 
 jest.mock('react-native-health-connect', () => ({
 	SdkAvailabilityStatus: { SDK_UNAVAILABLE: 1, SDK_AVAILABLE: 3 },

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { push } from '../push';
 import { buildNotification } from '@/jest/chatBuilders';
+
+import { push } from '../push';
 
 jest.mock('expo-notifications', () => ({
 	AndroidImportance: { HIGH: 6 },

@@ -2,13 +2,14 @@ import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
-import { ThresholdStepper } from './ThresholdStepper';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { THRESHOLD_RANGES } from '@/constants/alerts';
 import { useAlertRule } from '@/queries/alerts';
+
+import { ThresholdStepper } from './ThresholdStepper';
 
 function LockedRow(props) {
 	const router = useRouter();

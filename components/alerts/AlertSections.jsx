@@ -5,10 +5,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 
-import { AlertRow } from './AlertRow';
 import { List, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { formatPlusThrough } from '@/lib/billing';
+
+import { AlertRow } from './AlertRow';
 
 const HEART_RATE_NOTE =
 	'For friends who share their heart rate with you. Readings can arrive late or not at all, ' +

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
-import { CHART_HEIGHT } from './chartLayout';
 import { Button } from '@/components/ui/Button';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { RANGE_DAYS } from '@/constants/metrics';
 import { getErrorMessage } from '@/lib/errors';
+
+import { CHART_HEIGHT } from './chartLayout';
 
 const BAR_HEIGHT_CLASSES = ['h-16', 'h-24', 'h-12', 'h-20', 'h-28', 'h-14', 'h-[72px]'];
 

@@ -2,12 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { BarChart, ruleTypes, yAxisSides } from 'react-native-gifted-charts';
 
-import { PLOT_HEIGHT, PLOT_INSET, PLOT_TOP, Y_AXIS_WIDTH } from './chartLayout';
 import { TOTAL_METRICS } from '@/constants/metrics';
 import typography from '@/constants/typography.json';
 import { useTheme } from '@/hooks/useTheme';
 import { buildMarks, buildScale } from '@/lib/chart';
 import { formatTick } from '@/lib/chartText';
+
+import { PLOT_HEIGHT, PLOT_INSET, PLOT_TOP, Y_AXIS_WIDTH } from './chartLayout';
 
 const COLUMN_FILL_RATIO = 0.62;
 const MAX_CAPSULE_WIDTH = 10;

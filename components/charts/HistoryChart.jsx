@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useAccount } from '@/hooks/useAccount';
+
 import { CHART_HEIGHT, PLOT_HEIGHT, PLOT_INSET, PLOT_TOP, Y_AXIS_WIDTH } from './chartLayout';
 import { ChartPlot } from './ChartPlot';
 import { TimeAxis } from './TimeAxis';
-import { useAccount } from '@/hooks/useAccount';
 
 const PAN_THRESHOLD = 8;
 const MIN_HIGHLIGHT_WIDTH = 7;

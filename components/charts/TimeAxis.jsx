@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { CHART_HEIGHT, PLOT_INSET, PLOT_TOP } from './chartLayout';
 import { Text } from '@/components/ui/Text';
 import { formatColumnLabel } from '@/lib/chartText';
 import { cn } from '@/lib/cn';
+
+import { CHART_HEIGHT, PLOT_INSET, PLOT_TOP } from './chartLayout';
 
 /** Labels each day of a week, or draws a labelled line every six hours or at each month. */
 export function TimeAxis({ columns, columnWidth, range }) {

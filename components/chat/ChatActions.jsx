@@ -4,13 +4,14 @@ import Smile from 'lucide-react-native/icons/smile';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useState } from 'react';
 
-import { ReactionBar } from './ReactionBar';
 import { ActionTile } from '@/components/friend/ActionTile';
 import { Dialog } from '@/components/ui/Dialog';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { showToast } from '@/lib/toast';
 import { useSendMessage, useSendNudge } from '@/queries/messages';
+
+import { ReactionBar } from './ReactionBar';
 
 /** The Message, React and Nudge tiles of the Friend page. */
 export function ChatActions({ friend }) {

@@ -1,15 +1,16 @@
 import { useEffect, useRef } from 'react';
 
-import { ChatHeader } from './ChatHeader';
-import { Composer } from './Composer';
-import { MessageList } from './MessageList';
-import { ReactionBar } from './ReactionBar';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { showErrorToast } from '@/lib/toast';
 import { markMessagesRead, useSendMessage, useSendNudge } from '@/queries/messages';
 import { useThread } from '@/queries/threads';
+
+import { ChatHeader } from './ChatHeader';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { ReactionBar } from './ReactionBar';
 
 /** While the chat is visible, marks `messages` as read and suppresses their notifications. */
 function useMarkChatRead(friendId, messages) {

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { MessageRow } from './MessageRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +10,8 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useAccount } from '@/hooks/useAccount';
 import { buildThreadRows } from '@/lib/threadRows';
 import { useUnsentMessages } from '@/queries/messages';
+
+import { MessageRow } from './MessageRow';
 
 const SCROLL_POSITION = {
 	startRenderingFromBottom: true,

@@ -3,7 +3,6 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { FailedMessageActions } from './FailedMessageActions';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -11,6 +10,8 @@ import { useNow } from '@/hooks/useNow';
 import { cn } from '@/lib/cn';
 import { formatMessageDay, formatMessageTime } from '@/lib/messageTime';
 import { formatClockTime } from '@/lib/time';
+
+import { FailedMessageActions } from './FailedMessageActions';
 
 function Separator({ instant }) {
 	const now = useNow();

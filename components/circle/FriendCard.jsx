@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { PersonSummary } from './PersonSummary';
 import { DistanceLabel } from '@/components/location/DistanceLabel';
 import { TripBadge } from '@/components/trips/TripBadge';
 import { Card } from '@/components/ui/Card';
+
+import { PersonSummary } from './PersonSummary';
 
 export const FriendCard = memo(function FriendCard({ friend }) {
 	const { access, heartRate, location, status, trip } = friend;

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { HeartRateValue } from './HeartRateValue';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { formatStatus } from '@/lib/status';
+
+import { HeartRateValue } from './HeartRateValue';
 
 /** A person as their friend sees them: picture, name, status and, if shared, heart rate. */
 export function PersonSummary({

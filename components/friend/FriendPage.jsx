@@ -3,9 +3,6 @@ import Route from 'lucide-react-native/icons/route';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionTile } from './ActionTile';
-import { FriendReadings } from './FriendReadings';
-import { SharingSummaryRow } from './SharingSummaryRow';
 import { ChatActions } from '@/components/chat/ChatActions';
 import { DistanceLabel } from '@/components/location/DistanceLabel';
 import { PlusThroughNote } from '@/components/plus/PlusThroughNote';
@@ -18,6 +15,10 @@ import { Text } from '@/components/ui/Text';
 import { formatStatus } from '@/lib/status';
 import { useFriend } from '@/queries/circle';
 import { useRefreshReadings } from '@/queries/readings';
+
+import { ActionTile } from './ActionTile';
+import { FriendReadings } from './FriendReadings';
+import { SharingSummaryRow } from './SharingSummaryRow';
 
 /** The scroll offset past which the header takes over the friend's name. */
 const HEADING_SCROLL_OFFSET = 48;

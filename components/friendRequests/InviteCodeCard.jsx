@@ -55,7 +55,13 @@ export function InviteCodeCard() {
 					className="flex-1 bg-background"
 					onPress={copyCode}
 				/>
-				<Button size="small" icon={ShareIcon} label="Share" className="flex-1" onPress={shareCode} />
+				<Button
+					size="small"
+					icon={ShareIcon}
+					label="Share"
+					className="flex-1"
+					onPress={shareCode}
+				/>
 			</View>
 			<ConfirmDialog
 				isOpen={isConfirming}

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
-import { ImportStatus } from './ImportStatus';
 import { List, ListRow } from '@/components/ui/List';
 import { useAccount } from '@/hooks/useAccount';
 import { useHealthState } from '@/hooks/useHealthState';
 import { useLatestReadings } from '@/queries/readings';
+
+import { ImportStatus } from './ImportStatus';
 
 /** The status of the import, or an invitation to start it. Nothing while it is up to date. */
 export function ImportProgress() {

@@ -1,4 +1,3 @@
-import { MetricSwitch } from './MetricSwitch';
 import { List } from '@/components/ui/List';
 import { METRICS } from '@/constants/metrics';
 import { useAccount } from '@/hooks/useAccount';
@@ -6,6 +5,8 @@ import { useHealthState } from '@/hooks/useHealthState';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/time';
 import { useEnableMetrics } from '@/queries/healthAccess';
+
+import { MetricSwitch } from './MetricSwitch';
 
 function describeAccess(latestSampleTime, now) {
 	if (latestSampleTime === undefined) return 'On';

@@ -1,9 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { METRIC_LABELS } from './metricLabels';
-import { MetricTitle } from './MetricTitle';
-import { MetricValue } from './MetricValue';
 import { ChartPlaceholder } from '@/components/charts/ChartPlaceholder';
 import { HistoryChart } from '@/components/charts/HistoryChart';
 import { PressureLegend } from '@/components/charts/PressureLegend';
@@ -15,6 +12,10 @@ import { buildColumns } from '@/lib/chart';
 import { describeColumn, describeHistory, formatSpokenSummary } from '@/lib/chartText';
 import { describeMeasurement, formatValueParts } from '@/lib/readingText';
 import { useHistory } from '@/queries/readings';
+
+import { METRIC_LABELS } from './metricLabels';
+import { MetricTitle } from './MetricTitle';
+import { MetricValue } from './MetricValue';
 
 function formatHeadline({ parts, caption }) {
 	return `${parts ? formatValueParts(parts) : 'No readings'}, ${caption}`;

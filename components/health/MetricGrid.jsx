@@ -2,10 +2,11 @@ import { Fragment, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { MetricCard } from './MetricCard';
-import { MetricTile } from './MetricTile';
 import { RANGE_DAYS } from '@/constants/metrics';
 import { listRanges } from '@/lib/readings';
+
+import { MetricCard } from './MetricCard';
+import { MetricTile } from './MetricTile';
 
 /**
  * Shows one metric with its chart and the others as tiles; a tile moves into the chart when pressed.

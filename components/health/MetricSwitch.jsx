@@ -1,5 +1,6 @@
-import { METRIC_LABELS } from './metricLabels';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+
+import { METRIC_LABELS } from './metricLabels';
 
 /** A `SwitchRow` with the name and icon of `metric`. */
 export function MetricSwitch({ metric, ...props }) {

@@ -1,14 +1,15 @@
 import { useWindowDimensions } from 'react-native';
 
-import { METRIC_LABELS } from './metricLabels';
-import { MetricTitle } from './MetricTitle';
-import { MetricValue } from './MetricValue';
 import { Card } from '@/components/ui/Card';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNow } from '@/hooks/useNow';
 import { describeMeasurement, formatValueParts } from '@/lib/readingText';
 import { formatAge } from '@/lib/time';
+
+import { METRIC_LABELS } from './metricLabels';
+import { MetricTitle } from './MetricTitle';
+import { MetricValue } from './MetricValue';
 
 const MIN_TILE_WIDTH = 125;
 

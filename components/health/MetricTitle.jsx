@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { METRIC_LABELS } from './metricLabels';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
+
+import { METRIC_LABELS } from './metricLabels';
 
 export function MetricTitle({ metric, isShort = false }) {
 	const { title, shortTitle = title, icon, color } = METRIC_LABELS[metric];

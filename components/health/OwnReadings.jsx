@@ -1,9 +1,6 @@
 import { useRouter } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
-import { MetricGrid } from './MetricGrid';
-import { METRIC_LABELS } from './metricLabels';
-import { Tile } from './MetricTile';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +8,10 @@ import { METRICS } from '@/constants/metrics';
 import { useHealthState } from '@/hooks/useHealthState';
 import { findMeasurements, getOwnHistoryDays } from '@/lib/readings';
 import { useProfile } from '@/queries/profile';
+
+import { MetricGrid } from './MetricGrid';
+import { METRIC_LABELS } from './metricLabels';
+import { Tile } from './MetricTile';
 
 // HealthKit does not reveal a denied read permission, so both causes are always named.
 const NOT_SHARED_TITLE = 'Not shared from health data';

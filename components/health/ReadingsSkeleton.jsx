@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { Tile } from './MetricTile';
 import { ChartSkeleton } from '@/components/charts/ChartPlaceholder';
 import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+
+import { Tile } from './MetricTile';
 
 const TILE_COUNT = 4;
 

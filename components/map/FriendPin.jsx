@@ -2,7 +2,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
 import { View } from 'react-native';
 
-import { MARKER_LAYERS } from './markers';
 import { TRAVEL_MODES } from '@/components/trips/travelModes';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +14,8 @@ import { cn } from '@/lib/cn';
 import { formatAge, isReadingStale } from '@/lib/time';
 import { formatSilence, formatTimeLeft, needsAttention } from '@/lib/trips';
 import { useAvatarUri } from '@/queries/avatars';
+
+import { MARKER_LAYERS } from './markers';
 
 const FACE_SIZE = 48;
 const HEIGHT_WITH_CHIP = 78;

@@ -1,14 +1,15 @@
 import { useMemo, useState } from 'react';
 
+import { useAccount } from '@/hooks/useAccount';
+import { useOwnPosition } from '@/hooks/useOwnPosition';
+import { clusterFriends, getFocusCamera } from '@/lib/mapFocus';
+import { useActiveTrip } from '@/queries/trips';
+
 import { ApproximateAreas } from './ApproximateAreas';
 import { BaseMap } from './BaseMap';
 import { FriendPin } from './FriendPin';
 import { DotMarker } from './markers';
 import { TripRoute } from './TripRoute';
-import { useAccount } from '@/hooks/useAccount';
-import { useOwnPosition } from '@/hooks/useOwnPosition';
-import { clusterFriends, getFocusCamera } from '@/lib/mapFocus';
-import { useActiveTrip } from '@/queries/trips';
 
 // More chips than this would cover the map. Friends on a trip always have one.
 const MAX_CHIP_COUNT = 6;

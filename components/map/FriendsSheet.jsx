@@ -4,12 +4,13 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Route from 'lucide-react-native/icons/route';
 import { Pressable, View } from 'react-native';
 
-import { FriendRow, NoFriendsOnMap, SelectedFriendActions } from './friendRows';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useActiveTrip } from '@/queries/trips';
+
+import { FriendRow, NoFriendsOnMap, SelectedFriendActions } from './friendRows';
 
 export const RESTING_SNAP_INDEX = 1;
 const EXPANDED_SNAP_INDEX = 2;

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { BaseMap, RouteLine } from './BaseMap';
-import { DestinationMarker, DotMarker } from './markers';
 import { useViewSize } from '@/hooks/useViewSize';
 import { cn } from '@/lib/cn';
 import { fitCamera } from '@/lib/mapCamera';
+
+import { BaseMap, RouteLine } from './BaseMap';
+import { DestinationMarker, DotMarker } from './markers';
 
 const FIT_MARGIN = 32;
 

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 
-import { RouteLine } from './BaseMap';
-import { DestinationMarker } from './markers';
 import { getDestination } from '@/lib/trips';
 import { useTripPath } from '@/queries/trips';
+
+import { RouteLine } from './BaseMap';
+import { DestinationMarker } from './markers';
 
 /** An active trip: solid as far as the traveller's `location`, then dashed to the destination. */
 export function TripRoute({ ownerId, trip, location }) {

@@ -3,9 +3,10 @@ import Info from 'lucide-react-native/icons/info';
 import Siren from 'lucide-react-native/icons/siren';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
-import { OnboardingStep } from './OnboardingStep';
 import { List, ListRow } from '@/components/ui/List';
 import { DISCLAIMER_SECTIONS } from '@/constants/legal';
+
+import { OnboardingStep } from './OnboardingStep';
 
 const ROWS = [
 	{ section: DISCLAIMER_SECTIONS.medical, icon: Stethoscope, iconColor: 'oxygen' },

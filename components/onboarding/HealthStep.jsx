@@ -1,7 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
 
-import { OnboardingStep } from './OnboardingStep';
 import { MetricSwitch } from '@/components/health/MetricSwitch';
 import { describeUnavailability } from '@/components/health/storeUnavailability';
 import { List } from '@/components/ui/List';
@@ -9,6 +8,8 @@ import { METRICS } from '@/constants/metrics';
 import { useAccount } from '@/hooks/useAccount';
 import { useHealthState } from '@/hooks/useHealthState';
 import { useEnableMetrics, useOpenHealthSettings } from '@/queries/healthAccess';
+
+import { OnboardingStep } from './OnboardingStep';
 
 function UnavailableStep({ step, title, message, installLabel }) {
 	const openSettings = useOpenHealthSettings();

@@ -6,11 +6,12 @@ import Radar from 'lucide-react-native/icons/radar';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 
-import { OnboardingStep } from './OnboardingStep';
 import { List, ListRow } from '@/components/ui/List';
 import { useAccount } from '@/hooks/useAccount';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { showErrorToast } from '@/lib/toast';
+
+import { OnboardingStep } from './OnboardingStep';
 
 const PRIVACY_ROW = {
 	icon: EyeOff,

@@ -1,8 +1,9 @@
-import { OnboardingStep } from './OnboardingStep';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useProfile, useUpdateProfile } from '@/queries/profile';
 import { nameFormSchema } from '@/schemas/profile';
+
+import { OnboardingStep } from './OnboardingStep';
 
 /** The name that the server gives a new account. */
 const DEFAULT_DISPLAY_NAME = 'New member';

@@ -4,9 +4,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 
-import { OnboardingStep } from './OnboardingStep';
 import { List, ListRow } from '@/components/ui/List';
 import { useAccount } from '@/hooks/useAccount';
+
+import { OnboardingStep } from './OnboardingStep';
 
 export function NotificationsStep({ step }) {
 	const { notifications } = useAccount();

@@ -3,8 +3,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Heart from 'lucide-react-native/icons/heart';
 import { View } from 'react-native';
 
-import { BillingNotice } from './BillingNotice';
-import { PlusBenefits } from './PlusBenefits';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +13,9 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { PRODUCTS, STORE_NAMES } from '@/constants/billing';
 import { useOpenSubscriptions, useRestorePurchases } from '@/queries/billing';
+
+import { BillingNotice } from './BillingNotice';
+import { PlusBenefits } from './PlusBenefits';
 
 const dateFormat = new Intl.DateTimeFormat(undefined, {
 	year: 'numeric',

@@ -3,10 +3,6 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BillingNotice } from './BillingNotice';
-import { PlusBenefits } from './PlusBenefits';
-import { PlusHeading } from './PlusHeading';
-import { ProductPicker, ProductPickerSkeleton } from './ProductPicker';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { PRODUCTS } from '@/constants/billing';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useProducts, usePurchase, useRestorePurchases } from '@/queries/billing';
+
+import { BillingNotice } from './BillingNotice';
+import { PlusBenefits } from './PlusBenefits';
+import { PlusHeading } from './PlusHeading';
+import { ProductPicker, ProductPickerSkeleton } from './ProductPicker';
 
 const REASON_MESSAGES = new Map([
 	['friends', 'Your circle is full at 5 friends.'],

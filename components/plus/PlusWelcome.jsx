@@ -1,9 +1,10 @@
-import { PlusBenefits } from './PlusBenefits';
-import { PlusHeading } from './PlusHeading';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useGoBack } from '@/hooks/useGoBack';
+
+import { PlusBenefits } from './PlusBenefits';
+import { PlusHeading } from './PlusHeading';
 
 export function PlusWelcome() {
 	const goBack = useGoBack();

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { RecordRoutesRow } from './RecordRoutesRow';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useRouteRecording } from '@/queries/locationSettings';
+
+import { RecordRoutesRow } from './RecordRoutesRow';
 
 export function EmptyRoutes({ historyDays }) {
 	const { isRecording } = useRouteRecording();

@@ -1,9 +1,5 @@
 import { useRouter } from 'expo-router';
 
-import { EmptyRoutes } from './EmptyRoutes';
-import { RecordRoutesRow } from './RecordRoutesRow';
-import { RouteRow } from './RouteRow';
-import { RoutesSkeleton } from './RoutesSkeleton';
 import { LocationPermissionBanner } from '@/components/location/LocationPermissionBanner';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
@@ -11,6 +7,11 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Section } from '@/components/ui/Section';
 import { useRouteRecording } from '@/queries/locationSettings';
 import { useRoutes } from '@/queries/routes';
+
+import { EmptyRoutes } from './EmptyRoutes';
+import { RecordRoutesRow } from './RecordRoutesRow';
+import { RouteRow } from './RouteRow';
+import { RoutesSkeleton } from './RoutesSkeleton';
 
 const RECENT_ROUTE_COUNT = 3;
 

@@ -2,13 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 
-import { RouteRow } from './RouteRow';
-import { RoutesSkeleton } from './RoutesSkeleton';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Text } from '@/components/ui/Text';
 import { RETENTION_DAYS } from '@/constants/time';
+
+import { RouteRow } from './RouteRow';
+import { RoutesSkeleton } from './RoutesSkeleton';
 
 const getRouteId = (route) => route.id;
 const renderRoute = ({ item }) => (

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
-import { RouteThumbnail } from './RouteThumbnail';
 import { ListRow } from '@/components/ui/List';
 import { useNow } from '@/hooks/useNow';
 import { formatRouteSummary, formatRouteTitle } from '@/lib/routes';
+
+import { RouteThumbnail } from './RouteThumbnail';
 
 export function RouteRow({ route }) {
 	const now = useNow();

@@ -2,8 +2,6 @@ import { useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { AttachedMessagesField } from './AttachedMessagesField';
-import { ReasonField } from './ReasonField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
@@ -18,6 +16,9 @@ import { useFriend } from '@/queries/circle';
 import { useCreateReport } from '@/queries/safety';
 import { useRecentMessages } from '@/queries/threads';
 import { reportFormSchema } from '@/schemas/report';
+
+import { AttachedMessagesField } from './AttachedMessagesField';
+import { ReasonField } from './ReasonField';
 
 const MAX_ATTACHED_MESSAGE_COUNT = 20;
 const EMPTY_REPORT = { reason: null, note: '', messageIds: [], shouldBlock: false };

@@ -1,10 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 
-import { OptionMenu } from './OptionMenu';
-import { SHARING_LABELS } from './sharingLabels';
 import { useNow } from '@/hooks/useNow';
 import { formatSharingEnd, SHARING_DURATIONS } from '@/lib/sharing';
 import { useExtendSharing } from '@/queries/sharing';
+
+import { OptionMenu } from './OptionMenu';
+import { SHARING_LABELS } from './sharingLabels';
 
 /** Shows and changes when `friend` stops seeing `type`. */
 export function DurationOption({ friend, type, endsAt }) {

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { SHARING_LABELS } from './sharingLabels';
 import { PersonSummary } from '@/components/circle/PersonSummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +11,8 @@ import { useLatestReadings } from '@/queries/readings';
 import { useIsPausedOnServer } from '@/queries/sharingPause';
 import { useOwnStatus } from '@/queries/status';
 import { useActiveTrip } from '@/queries/trips';
+
+import { SHARING_LABELS } from './sharingLabels';
 
 function DetailLabel({ type, isShared = true, text }) {
 	const { icon, iconColor } = SHARING_LABELS[type];

@@ -2,7 +2,6 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { UnsavedNote } from './UnsavedNote';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { List } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
@@ -11,6 +10,8 @@ import { useIsUnsaved } from '@/hooks/useIsUnsaved';
 import { useProfile } from '@/queries/profile';
 import { useIsPauseQueued, usePauseSharing, useResumeSharing } from '@/queries/sharingPause';
 import { useActiveTrip } from '@/queries/trips';
+
+import { UnsavedNote } from './UnsavedNote';
 
 export function PauseSwitch() {
 	const { isSharingPaused } = useProfile();

@@ -1,8 +1,9 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 
-import { OptionMenu } from './OptionMenu';
 import { useExtendSharing, useRestrictSharing } from '@/queries/sharing';
+
+import { OptionMenu } from './OptionMenu';
 
 /** Shows and changes whether `friend` sees a precise or an approximate location. */
 export function PrecisionOption({ friend, isApproximate }) {

@@ -1,7 +1,3 @@
-import { FriendViewCard } from './FriendViewCard';
-import { PauseBanner } from './PauseBanner';
-import { OFFLINE_SHARING_MESSAGE } from './sharingLabels';
-import { SharingSwitch } from './SharingSwitch';
 import { LocationPermissionBanner } from '@/components/location/LocationPermissionBanner';
 import { Header } from '@/components/ui/Header';
 import { List, ListRow } from '@/components/ui/List';
@@ -10,6 +6,11 @@ import { Section } from '@/components/ui/Section';
 import { SHARING_TYPES } from '@/constants/sharing';
 import { RETENTION_DAYS } from '@/constants/time';
 import { useRestrictSharing, useSharePolicy } from '@/queries/sharing';
+
+import { FriendViewCard } from './FriendViewCard';
+import { PauseBanner } from './PauseBanner';
+import { OFFLINE_SHARING_MESSAGE } from './sharingLabels';
+import { SharingSwitch } from './SharingSwitch';
 
 const STOP_ALL_CHANGE = Object.fromEntries(SHARING_TYPES.map((type) => [type, false]));
 

@@ -1,14 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
-import { SHARING_LABELS } from './sharingLabels';
-import { SharingMatrixRow } from './SharingMatrixRow';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SHARING_TYPES } from '@/constants/sharing';
 import { compareNames } from '@/lib/circle';
 import { useProfile } from '@/queries/profile';
+
+import { SHARING_LABELS } from './sharingLabels';
+import { SharingMatrixRow } from './SharingMatrixRow';
 
 const getFriendId = (friend) => friend.id;
 

@@ -3,8 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { SHARING_LABELS } from './sharingLabels';
-import { UnsavedNote } from './UnsavedNote';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +12,9 @@ import { useIsUnsaved } from '@/hooks/useIsUnsaved';
 import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
 import { useSetSharing, useSharePolicy } from '@/queries/sharing';
+
+import { SHARING_LABELS } from './sharingLabels';
+import { UnsavedNote } from './UnsavedNote';
 
 const MIN_WIDTH_FOR_AVATARS = 360;
 

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
-import { DurationOption } from './DurationOption';
-import { PrecisionOption } from './PrecisionOption';
-import { SHARING_LABELS } from './sharingLabels';
-import { UnsavedNote } from './UnsavedNote';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TIMED_SHARING_TYPES } from '@/constants/sharing';
 import { useIsUnsaved } from '@/hooks/useIsUnsaved';
 import { useSetSharing, useSharePolicy } from '@/queries/sharing';
+
+import { DurationOption } from './DurationOption';
+import { PrecisionOption } from './PrecisionOption';
+import { SHARING_LABELS } from './sharingLabels';
+import { UnsavedNote } from './UnsavedNote';
 
 /** The switch of one sharing `type` for `friend`, above its secondary options. */
 export function SharingSwitch({ friend, type }) {

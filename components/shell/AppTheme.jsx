@@ -5,9 +5,10 @@ import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ThemeScope } from './ThemeScope';
 import { useApp } from '@/hooks/useApp';
 import { THEMES } from '@/hooks/useTheme';
+
+import { ThemeScope } from './ThemeScope';
 
 function buildNavigationTheme(base, { colors }) {
 	const { background, border, foreground, tint } = colors;

@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
-import { AppTheme } from './AppTheme';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CONTACT_EMAIL } from '@/constants/contact';
+
+import { AppTheme } from './AppTheme';
 
 /** Replaces the root layout, and so its providers, after a render error. */
 export function ErrorBoundary({ retry }) {

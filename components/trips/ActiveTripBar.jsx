@@ -1,11 +1,12 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { View } from 'react-native';
 
-import { OwnTripSummary } from './OwnTripSummary';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { useActiveTrip } from '@/queries/trips';
+
+import { OwnTripSummary } from './OwnTripSummary';
 
 /** The user's own trip, above the tabs. It also tells of an ending that waits to be sent. */
 export function ActiveTripBar() {

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
-import { TRAVEL_MODES } from './travelModes';
-import { TripHeadline } from './TripHeadline';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +9,9 @@ import { useNow } from '@/hooks/useNow';
 import { formatDistance } from '@/lib/geo';
 import { formatAge } from '@/lib/time';
 import { formatSilence, getTripProgress, TRAVEL_PHRASES } from '@/lib/trips';
+
+import { TRAVEL_MODES } from './travelModes';
+import { TripHeadline } from './TripHeadline';
 
 const MIN_WIDTH_FOR_LARGE_HEADLINE = 360;
 

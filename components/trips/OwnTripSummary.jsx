@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { TRAVEL_MODES } from './travelModes';
-import { TripHeadline } from './TripHeadline';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Dialog } from '@/components/ui/Dialog';
@@ -12,6 +10,9 @@ import { useNow } from '@/hooks/useNow';
 import { formatFollowers, formatSilence } from '@/lib/trips';
 import { useCircle } from '@/queries/circle';
 import { useFinishTrip } from '@/queries/trips';
+
+import { TRAVEL_MODES } from './travelModes';
+import { TripHeadline } from './TripHeadline';
 
 /** The user's own `trip`: its ETA, its followers, and the two ways to finish it. */
 export function OwnTripSummary({ trip }) {

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
-import { TRAVEL_MODES } from './travelModes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { cn } from '@/lib/cn';
 import { formatSilence, formatTimeLeft, needsAttention } from '@/lib/trips';
+
+import { TRAVEL_MODES } from './travelModes';
 
 /** A pill such as "Union Station · 12 min". A long destination is truncated, the time never. */
 export function TripBadge({ trip }) {

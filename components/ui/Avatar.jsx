@@ -1,8 +1,9 @@
 import { Image } from 'react-native';
 
-import { InitialAvatar } from './InitialAvatar';
 import { getAvatarColor } from '@/lib/avatarColor';
 import { useAvatarUri } from '@/queries/avatars';
+
+import { InitialAvatar } from './InitialAvatar';
 
 /** The photo of `person` (`{ id, displayName, avatarUrl? }`), or their initial. Decorative. */
 export function Avatar({ person, size = 48 }) {

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import { cn } from '@/lib/cn';
+
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { cn } from '@/lib/cn';
 
 /** A slim notice. `action` is `{ label, onPress }`. */
 export function Banner({ icon, color = 'warning', title, message, action, className }) {

@@ -1,10 +1,11 @@
 import { cva } from 'class-variance-authority';
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
 import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 const buttonVariants = cva(
 	'min-w-11 flex-row items-center justify-center gap-2 active:opacity-70',

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Text } from './Text';
 import { cn } from '@/lib/cn';
+
+import { Text } from './Text';
 
 /** A count of unread things. Its parent's label says the count to a screen reader. */
 export function CountBadge({ count, className }) {

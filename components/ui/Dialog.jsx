@@ -2,12 +2,13 @@ import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
+import { ThemeScope } from '@/components/shell/ThemeScope';
+import { useTheme } from '@/hooks/useTheme';
+
 import { Button } from './Button';
 import { SampleDataBanner } from './SampleDataBanner';
 import { Text } from './Text';
 import { WindowOverlay } from './WindowOverlay';
-import { ThemeScope } from '@/components/shell/ThemeScope';
-import { useTheme } from '@/hooks/useTheme';
 
 /**
  * A modal question with `children` as its choices, above a cancel button. It renders in a portal,

@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { getErrorMessage } from '@/lib/errors';
+
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
-import { getErrorMessage } from '@/lib/errors';
 
 /** The failure of `query`, with a retry. `isInline` makes it a banner, for one part of a screen. */
 export function ErrorState({ query, title = 'Couldn’t load this', isInline = false }) {

@@ -2,9 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { View } from 'react-native';
 
+import { useGoBack } from '@/hooks/useGoBack';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useGoBack } from '@/hooks/useGoBack';
 
 /** The large title of a tab. */
 export function TabHeader({ title, trailing }) {

@@ -1,7 +1,8 @@
 import { Pressable } from 'react-native';
 
-import { Icon } from './Icon';
 import { cn } from '@/lib/cn';
+
+import { Icon } from './Icon';
 
 /** A round 44-point button. `label` is what a screen reader says. */
 export function IconButton({ icon, label, color, iconSize = 22, className, ...props }) {

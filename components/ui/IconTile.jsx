@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
 import { useTheme } from '@/hooks/useTheme';
+
+import { Icon } from './Icon';
 
 /** An icon on a rounded square of the same colour, faded. */
 export function IconTile({ icon, color = 'tint', size = 34 }) {

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Text } from './Text';
 import { getInitial } from '@/lib/text';
+
+import { Text } from './Text';
 
 export function InitialAvatar({ name, color, size }) {
 	return (

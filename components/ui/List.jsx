@@ -2,10 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { cn } from '@/lib/cn';
+
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { cn } from '@/lib/cn';
 
 /** A card of rows with separators. */
 export function List({ children, ...props }) {

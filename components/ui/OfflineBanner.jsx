@@ -1,7 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { Banner } from './Banner';
 import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { Banner } from './Banner';
 
 export function OfflineBanner({
 	message = 'Showing what was last saved.',

@@ -2,9 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useExitPreview, useIsPreview } from '@/hooks/usePreview';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useExitPreview, useIsPreview } from '@/hooks/usePreview';
 
 const HEIGHT = 44;
 const MAX_FONT_SCALE = 1.2;

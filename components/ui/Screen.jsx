@@ -7,11 +7,12 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAccount } from '@/hooks/useAccount';
+import { cn } from '@/lib/cn';
+
 import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
 import { SampleDataBanner } from './SampleDataBanner';
-import { useAccount } from '@/hooks/useAccount';
-import { cn } from '@/lib/cn';
 
 /** Space below the caret of a focused field, for its padding and its hint or error. */
 const FOCUSED_FIELD_MARGIN = 64;

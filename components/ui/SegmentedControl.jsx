@@ -1,8 +1,9 @@
 import { Pressable, View } from 'react-native';
 
+import { cn } from '@/lib/cn';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { cn } from '@/lib/cn';
 
 /** Chooses one of `options`, each `{ value, label, icon?, accessibilityLabel? }`. */
 export function SegmentedControl({ label, options, value, onChange }) {

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Card } from './Card';
 import { cn } from '@/lib/cn';
+
+import { Card } from './Card';
 
 /** A grey shape that stands where content will appear. */
 export function Skeleton({ className }) {

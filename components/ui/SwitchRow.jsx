@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { ListRow } from './List';
 import { useApp } from '@/hooks/useApp';
 import { cn } from '@/lib/cn';
+
+import { ListRow } from './List';
 
 const THUMB_TRAVEL = 20;
 

@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { AccessibilityInfo, TextInput, View } from 'react-native';
 
-import { MAX_FONT_SCALE, Text } from './Text';
 import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
+
+import { MAX_FONT_SCALE, Text } from './Text';
 
 /** A labelled react-hook-form input with its error below it. Other props go to `TextInput`. */
 export function TextField({ control, name, label, hint, className, onChangeText, ...props }) {

@@ -1,7 +1,8 @@
-import { listWidgetTexts, resolveWidgetTree } from './widgetTree';
 import { EMPTY_SNAPSHOT } from '@/lib/widgetSnapshot';
 import { createPersistedStore } from '@/stores/persistedStore';
 import { renderWidget } from '@/widgets/renderWidget';
+
+import { listWidgetTexts, resolveWidgetTree } from './widgetTree';
 
 /** The sizes in dp at which a typical launcher draws the widgets. */
 export const WIDGET_SIZES = {

@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
 
-import { PanelButton, PanelSection } from './controls';
 import { METRIC_LABELS } from '@/components/health/metricLabels';
 import { METRICS } from '@/constants/metrics';
+
+import { PanelButton, PanelSection } from './controls';
 
 const pickInteger = (min, max) => min + Math.floor(Math.random() * (max - min + 1));
 

@@ -3,14 +3,15 @@ import { router } from 'expo-router';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PanelButton } from './controls';
-import { WidgetNode } from './WidgetNode';
-import { buildWidgetTree, WIDGET_SIZES } from '../fakes/widgets';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { APP_URL } from '@/lib/widgetSnapshot';
 import { describeTripNotification } from '@/widgets/tripText';
+
+import { PanelButton } from './controls';
+import { WidgetNode } from './WidgetNode';
+import { buildWidgetTree, WIDGET_SIZES } from '../fakes/widgets';
 
 const WALLPAPER_COLORS = { dark: ['#27406B', '#3B1F37'], light: ['#B9D3F5', '#F2CFE0'] };
 const MARGIN = 20;

@@ -1,10 +1,11 @@
 import axios from 'axios';
 import { useStore } from 'zustand';
 
-import { PanelButton, PanelSection } from './controls';
-import { HOME_POSITION } from '../fakes/location';
 import { showErrorToast, showToast } from '@/lib/toast';
 import { TOKENS_KEY } from '@/stores/session';
+
+import { PanelButton, PanelSection } from './controls';
+import { HOME_POSITION } from '../fakes/location';
 
 // About 200 m each, at the latitude of `HOME_POSITION`.
 const MOVES = {

@@ -1,9 +1,10 @@
 import axios from 'axios';
 import { reloadAppAsync } from 'expo';
 
-import { PanelButton, PanelSection } from './controls';
 import { deleteAccountData } from '@/stores/accountStorage';
 import { TOKENS_KEY } from '@/stores/session';
+
+import { PanelButton, PanelSection } from './controls';
 
 const SEEDED_NAMES = ['Alex', 'Maya', 'Jonas', 'Priya', 'Dad', 'Theo', 'Noor'];
 

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
-import { PanelButton, PanelSection } from './controls';
 import { MINUTE_MS } from '@/constants/time';
+
+import { PanelButton, PanelSection } from './controls';
 
 function generateSamples(count) {
 	return Array.from({ length: count }, (_, index) => ({

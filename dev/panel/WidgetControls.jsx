@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { Modal } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PanelButton, PanelSection } from './controls';
-import { HomeScreen } from './HomeScreen';
 import { ThemeScope } from '@/components/shell/ThemeScope';
 import { useTheme } from '@/hooks/useTheme';
 import { FriendChoiceScreen } from '@/widgets/FriendChoiceScreen';
+
+import { PanelButton, PanelSection } from './controls';
+import { HomeScreen } from './HomeScreen';
 
 function FriendChoice({ widgets, onClose }) {
 	const { snapshot, friendId } = useStore(widgets.store);

@@ -2,6 +2,10 @@ import { useState } from 'react';
 import { ScrollView, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { ThemeScope } from '@/components/shell/ThemeScope';
+import { Button } from '@/components/ui/Button';
+import { THEMES } from '@/hooks/useTheme';
+
 import { BillingControls } from './BillingControls';
 import { HealthControls } from './HealthControls';
 import { LocationControls } from './LocationControls';
@@ -10,9 +14,6 @@ import { PhoneControls } from './PhoneControls';
 import { PushControls } from './PushControls';
 import { WatchControls } from './WatchControls';
 import { WidgetControls } from './WidgetControls';
-import { ThemeScope } from '@/components/shell/ThemeScope';
-import { Button } from '@/components/ui/Button';
-import { THEMES } from '@/hooks/useTheme';
 
 const CONTROL_GROUPS = [
 	MemberControls,

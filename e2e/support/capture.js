@@ -8,7 +8,7 @@ const VIEWPORTS = [
 	{ width: 390, height: 844 },
 ];
 const MIN_TARGET_SIZE = 44;
-const SETTLE_DELAY_MS = 250;
+const SETTLE_DELAY_MS = 500;
 // These concern the browser document, which a phone does not have.
 const DOCUMENT_RULES = ['document-title', 'meta-viewport', 'scrollable-region-focusable'];
 

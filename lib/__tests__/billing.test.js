@@ -1,5 +1,6 @@
-import { formatPlusThrough, getSavingPercent } from '../billing';
 import { ANNUAL_ID, MONTHLY_ID } from '@/jest/plusBuilders';
+
+import { formatPlusThrough, getSavingPercent } from '../billing';
 
 test.each([
 	[29.99, 3.99, 37],

@@ -1,5 +1,6 @@
-import { buildColumns, buildMarks, buildScale } from '../chart';
 import { buildHistory, buildPoint, TODAY } from '@/jest/readingBuilders';
+
+import { buildColumns, buildMarks, buildScale } from '../chart';
 
 const countPoints = (columns) => columns.map(({ points }) => points.length);
 

@@ -1,6 +1,7 @@
+import { buildHistory, buildPoint, TODAY } from '@/jest/readingBuilders';
+
 import { describeColumn, formatColumnLabel, formatSpokenSummary, formatTick } from '../chartText';
 import { formatValueParts } from '../readingText';
-import { buildHistory, buildPoint, TODAY } from '@/jest/readingBuilders';
 
 const MONDAY = Date.parse(TODAY);
 

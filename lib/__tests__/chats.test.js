@@ -1,6 +1,7 @@
-import { applyReadReceipt, insertMessage, isPageComplete } from '../chats';
 import { USER_ID } from '@/jest/builders';
 import { buildMessage } from '@/jest/chatBuilders';
+
+import { applyReadReceipt, insertMessage, isPageComplete } from '../chats';
 
 function buildPage(sequences, hasMore = false) {
 	return { messages: sequences.map((sequence) => buildMessage({ sequence })), hasMore };

@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
+
 import { formatFriendDistance } from '../distance';
 import { formatClockTime } from '../time';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 
 const now = Date.UTC(2026, 5, 15, 12);
 const POSITION = { lat: 43.65, lng: -79.38 };

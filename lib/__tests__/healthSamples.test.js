@@ -1,5 +1,6 @@
-import { computeSleepTotal, convertToReading, getDayRange } from '../healthSamples';
 import { HOUR_MS } from '@/constants/time';
+
+import { computeSleepTotal, convertToReading, getDayRange } from '../healthSamples';
 
 function buildSleepSample(start, end, isAsleep = true) {
 	return {

@@ -1,11 +1,12 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { buildFriend } from '@/jest/builders';
+
 import {
 	findPermissionIssue,
 	getLocationDemand,
 	isPointUsable,
 	isUploadDue,
 } from '../locationRules';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
-import { buildFriend } from '@/jest/builders';
 
 const now = Date.UTC(2026, 5, 15, 12);
 const METRES_PER_DEGREE = 111_195;

@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS } from '@/constants/time';
+
 import { buildValueParts, describeMeasurement, formatValueParts } from '../readingText';
 import { getLocalDate } from '../time';
-import { DAY_MS, HOUR_MS } from '@/constants/time';
 
 const NOW = Date.UTC(2027, 0, 11, 12);
 

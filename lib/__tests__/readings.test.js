@@ -1,5 +1,6 @@
-import { findMeasurements, mergeReading } from '../readings';
 import { buildReading, TODAY } from '@/jest/readingBuilders';
+
+import { findMeasurements, mergeReading } from '../readings';
 
 const LATEST = { today: TODAY, readings: [buildReading('steps', 3000, { measuredAt: 100 })] };
 

@@ -1,6 +1,7 @@
-import { buildThreadRows } from '../threadRows';
 import { USER_ID } from '@/jest/builders';
 import { buildMessage } from '@/jest/chatBuilders';
+
+import { buildThreadRows } from '../threadRows';
 
 const buildRows = (messages, unsentItems = []) =>
 	buildThreadRows({ messages, unsentItems, userId: USER_ID });

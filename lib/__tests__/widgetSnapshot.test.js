@@ -1,4 +1,3 @@
-import { EMPTY_SNAPSHOT, findNextChange } from '../widgetSnapshot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import {
 	buildHeartRateReading,
@@ -7,6 +6,8 @@ import {
 	buildTravellingFriend,
 	OWN_POSITION,
 } from '@/jest/widgetBuilders';
+
+import { EMPTY_SNAPSHOT, findNextChange } from '../widgetSnapshot';
 
 jest.mock('expo-localization', () => ({
 	getLocales: () => [{ measurementSystem: 'metric' }],

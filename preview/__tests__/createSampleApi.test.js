@@ -1,11 +1,12 @@
-import { createSampleApi } from '../createSampleApi';
-import { MAYA, USER } from '../people';
-import { getTripState } from '../trips';
 import { createApi } from '@/api/createApi';
 import { METRICS } from '@/constants/metrics';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { buildColumns } from '@/lib/chart';
 import { findMeasurements } from '@/lib/readings';
+
+import { createSampleApi } from '../createSampleApi';
+import { MAYA, USER } from '../people';
+import { getTripState } from '../trips';
 
 const AFTERNOON = new Date(2027, 0, 11, 15, 20).getTime();
 const OPENING_TIMES = [

@@ -1,9 +1,10 @@
-import { createBillingService, RETRY_DELAY_MS } from '../billingService';
 import { createFakeBilling } from '@/dev/fakes/billing';
 import { USER_ID } from '@/jest/builders';
 import { ANNUAL_ID, buildPlusPlan, MONTHLY_ID } from '@/jest/plusBuilders';
 import { ApiError } from '@/lib/errors';
 import { createMemoryStorage } from '@/stores/memoryStorage';
+
+import { createBillingService, RETRY_DELAY_MS } from '../billingService';
 
 let api;
 let billing;

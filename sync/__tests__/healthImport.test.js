@@ -1,8 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { MAX_QUEUED_BATCH_COUNT } from '../readingQueue';
 import { DAY_MS, HOUR_MS } from '@/constants/time';
 import { countDistinctInstants, setUpHealthImport } from '@/jest/healthImport';
+
+import { MAX_QUEUED_BATCH_COUNT } from '../readingQueue';
 
 describe('the first import', () => {
 	test('sends the newest reading before the history', async () => {

@@ -1,10 +1,11 @@
-import { createLocationSync } from '../locationSync';
-import { createOutbox } from '../outbox';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { createFakeLocation, HOME_POSITION } from '@/dev/fakes/location';
 import { buildFriend } from '@/jest/builders';
 import { ApiError } from '@/lib/errors';
 import { createMemoryStorage } from '@/stores/memoryStorage';
+
+import { createLocationSync } from '../locationSync';
+import { createOutbox } from '../outbox';
 
 const NO_DEMAND = { viewers: [], trip: null, isRecording: false };
 const VIEWER = buildFriend({ policy: { location: true } });

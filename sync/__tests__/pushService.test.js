@@ -1,5 +1,6 @@
-import { createPushService } from '../pushService';
 import { createMemoryStorage } from '@/stores/memoryStorage';
+
+import { createPushService } from '../pushService';
 
 const NOTIFICATION = { id: 'notification-1' };
 

@@ -1,4 +1,3 @@
-import { createWidgetSync } from '../widgetSync';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { createFakeWidgets } from '@/dev/fakes/widgets';
 import {
@@ -9,6 +8,8 @@ import {
 } from '@/jest/widgetBuilders';
 import { EMPTY_SNAPSHOT } from '@/lib/widgetSnapshot';
 import { createMemoryStorage } from '@/stores/memoryStorage';
+
+import { createWidgetSync } from '../widgetSync';
 
 const RELOAD_INTERVAL_MS = 40 * MINUTE_MS;
 

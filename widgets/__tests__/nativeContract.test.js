@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { describeTripNotification } from '../tripText';
 import { androidWidgets, appGroup } from '@/constants/widgets.json';
 import {
 	buildHeartRateReading,
@@ -10,6 +9,8 @@ import {
 } from '@/jest/widgetBuilders';
 import { WIDGET_NAMES } from '@/lib/widgetReloads';
 import { EMPTY_SNAPSHOT } from '@/lib/widgetSnapshot';
+
+import { describeTripNotification } from '../tripText';
 
 const readSource = (file) => fs.readFileSync(path.join(__dirname, '../..', file), 'utf8');
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match.slice(1));

@@ -1,4 +1,3 @@
-import { renderWidget } from '../renderWidget';
 import palette from '@/constants/palette.json';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { androidWidgets } from '@/constants/widgets.json';
@@ -10,6 +9,8 @@ import {
 	buildTestSnapshot,
 	buildTravellingFriend,
 } from '@/jest/widgetBuilders';
+
+import { renderWidget } from '../renderWidget';
 
 jest.mock('expo-localization', () => ({
 	getLocales: () => [{ measurementSystem: 'metric' }],

@@ -1,8 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createStore } from 'zustand';
 
-import { NotificationPermissionBanner } from '../NotificationPermissionBanner';
 import { AccountContext } from '@/hooks/useAccount';
+
+import { NotificationPermissionBanner } from '../NotificationPermissionBanner';
 
 function renderBanner(permission) {
 	const requestPermission = jest.fn(async () => {});

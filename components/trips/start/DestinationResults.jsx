@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useStore } from 'zustand';
 
-import { DESTINATION_ICONS } from './destinationIcons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
@@ -10,6 +9,8 @@ import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { searchDestinations } from '@/lib/destinations';
 import { formatDistance, getDistanceM } from '@/lib/geo';
 import { isBlank } from '@/lib/text';
+
+import { DESTINATION_ICONS } from './destinationIcons';
 
 const SUGGESTION_COUNT = 6;
 

@@ -2,11 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DESTINATION_ICONS } from './destinationIcons';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { SAVED_DESTINATION_NAMES } from '@/lib/destinations';
+
+import { DESTINATION_ICONS } from './destinationIcons';
 
 function Shortcut({ icon, label, accessibilityLabel = label, onPress }) {
 	return (

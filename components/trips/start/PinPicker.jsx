@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { StartTripSheet } from './StartTripGate';
 import { BaseMap } from '@/components/map/BaseMap';
 import { DestinationMarker, DotMarker } from '@/components/map/markers';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +13,8 @@ import { SAVED_DESTINATION_NAMES } from '@/lib/destinations';
 import { STREET_ZOOM, WORLD_CAMERA } from '@/lib/mapCamera';
 import { isBlank } from '@/lib/text';
 import { pinFormSchema } from '@/schemas/pin';
+
+import { StartTripSheet } from './StartTripGate';
 
 // The name appears in notifications, which must not carry coordinates.
 const DEFAULT_PIN_NAME = 'Pinned spot';

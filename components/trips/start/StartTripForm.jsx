@@ -2,6 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { TRAVEL_MODES } from '@/components/trips/travelModes';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAccount } from '@/hooks/useAccount';
+import { useOwnPosition } from '@/hooks/useOwnPosition';
+import { useAccountAction } from '@/hooks/usePreview';
+import { isAtDestination, isSavedDestination } from '@/lib/destinations';
+import { showToast } from '@/lib/toast';
+
 import { BackgroundLocationHint } from './BackgroundLocationHint';
 import { DestinationPreview } from './DestinationPreview';
 import { DestinationResults } from './DestinationResults';
@@ -11,13 +19,6 @@ import { FollowerPicker } from './FollowerPicker';
 import { PinPicker } from './PinPicker';
 import { StartTripFooter } from './StartTripFooter';
 import { StartTripSheet } from './StartTripGate';
-import { TRAVEL_MODES } from '@/components/trips/travelModes';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useAccount } from '@/hooks/useAccount';
-import { useOwnPosition } from '@/hooks/useOwnPosition';
-import { useAccountAction } from '@/hooks/usePreview';
-import { isAtDestination, isSavedDestination } from '@/lib/destinations';
-import { showToast } from '@/lib/toast';
 
 const MODE_OPTIONS = Object.entries(TRAVEL_MODES).map(([value, mode]) => ({ value, ...mode }));
 

@@ -1,8 +1,9 @@
 import { use } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { Layer, ViewportContext } from './overlays';
 import { projectPosition } from '@/lib/mapCamera';
+
+import { Layer, ViewportContext } from './overlays';
 
 const ANGLE_DEGREES = -14;
 const TILE_SIZE = 576;

@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ViewportContext } from './overlays';
-import { StreetGrid } from './StreetGrid';
 import { MAP_COLORS } from '@/constants/mapColors';
 import { MIN_ZOOM, unprojectOffset } from '@/lib/mapCamera';
+
+import { ViewportContext } from './overlays';
+import { StreetGrid } from './StreetGrid';
 
 const MAX_ZOOM = 19;
 const MAX_TAP_DISTANCE = 6;
