@@ -152,6 +152,38 @@ describe('a presented notification is dismissed', () => {
 	});
 });
 
+describe('when a friend stops sharing', () => {
+	async function revokeAfterNotification(type, kind) {
+		friend.access = { ...friend.access, heartRate: true, trips: true };
+		notification = buildNotification(friend, { kind });
+		const { fakes, server } = await renderWithNotification();
+		const access = { ...friend.access, [type]: false };
+		server.routes['GET /circle'] = { friends: [{ ...friend, access }] };
+		await server.emitEvent('policy:changed', { friendId: friend.id, access });
+		await triggerWake(fakes);
+		return fakes.push;
+	}
+
+	test.each([
+		['trips', 'tripStarted'],
+		['heartRate', 'hrHigh'],
+	])('%s, a presented %s notification is dismissed', async (type, kind) => {
+		const push = await revokeAfterNotification(type, kind);
+
+		await waitFor(() => expect(push.listPresented()).toEqual([]));
+	});
+
+	test.each([
+		['trips', 'hrHigh'],
+		['trips', 'tripEnded'],
+		['heartRate', 'message'],
+	])('%s, a presented %s notification remains', async (type, kind) => {
+		const push = await revokeAfterNotification(type, kind);
+
+		expect(push.listPresented()).toEqual([notification]);
+	});
+});
+
 test('a response in flight leaves no notification of a person who was just blocked', async () => {
 	const { fakes, server } = await renderPhone();
 	await triggerWake(fakes);

@@ -2,10 +2,17 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import { subscribeToRemovedFriends } from '@/queries/removedFriends';
+import { subscribeToRevokedAccess } from '@/queries/revokedAccess';
 import { createPushService } from '@/sync/pushService';
 
 const TOKEN_KEY = 'pushToken';
 const CHAT_KINDS = ['message', 'nudge'];
+
+// `tripEnded` discloses no destination, and the server also sends it when sharing stops mid-trip.
+const KINDS_BY_SHARING_TYPE = {
+	heartRate: ['hrHigh', 'hrLow'],
+	trips: ['tripStarted', 'tripArrived', 'tripLate'],
+};
 
 function isAboutChat({ kind, actorId }, friendId) {
 	return CHAT_KINDS.includes(kind) && actorId === friendId;
@@ -23,12 +30,18 @@ export async function connectNotifications(account) {
 	const dismissMatching = (predicate) => push.dismissMatching(predicate).catch(console.warn);
 	const dismissChat = (friendId) => dismissMatching((other) => isAboutChat(other, friendId));
 
-	async function dismissPerson(userId) {
-		const isFromPerson = ({ actorId }) => actorId === userId;
-		await dismissMatching(isFromPerson);
-		// A response in flight can still hold a notification from before the removal.
+	async function dismissRevoked(predicate) {
+		await dismissMatching(predicate);
+		// A response in flight can still hold a notification from before the revocation.
 		await pushService.waitForFetch();
-		await dismissMatching(isFromPerson);
+		await dismissMatching(predicate);
+	}
+
+	const dismissPerson = (userId) => dismissRevoked(({ actorId }) => actorId === userId);
+
+	function dismissSharingType(friendId, type) {
+		const kinds = KINDS_BY_SHARING_TYPE[type];
+		if (kinds) dismissRevoked(({ kind, actorId }) => actorId === friendId && kinds.includes(kind));
 	}
 
 	async function readPermission() {
@@ -61,6 +74,7 @@ export async function connectNotifications(account) {
 	// The event also covers a blocked requester, who was never in the circle.
 	events.on('friend:removed', ({ friendId }) => dismissPerson(friendId));
 	subscribeToRemovedFriends(queryClient, dismissPerson);
+	subscribeToRevokedAccess(queryClient, dismissSharingType);
 
 	onWake(readPermission);
 	onWake(registerInstallation);
