@@ -1,6 +1,7 @@
 /** @typedef {import('@/api/schema').components['schemas']['Circle.Friend']} Friend */
 
 import { SHARING_TYPES, TIMED_SHARING_TYPES } from '@/constants/sharing';
+import { DAY_MS } from '@/constants/time';
 
 import { getTripExpiry } from './trips';
 
@@ -42,25 +43,42 @@ function expireSharing(sharing, now) {
 	return { ...sharing, ...Object.fromEntries(changes) };
 }
 
-/** Ends the timed sharing, the status and the trip of `friend` that are over at `now`. */
+/** Returns the instants at which the heart rate and the location leave the history window. */
+function getHistoryExpiries({ heartRate, location, historyDays }) {
+	const windowMs = historyDays * DAY_MS;
+	return {
+		heartRate: heartRate && heartRate.measuredAt + windowMs,
+		location: location && location.recordedAt + windowMs,
+	};
+}
+
+/** Drops the timed sharing, status, trip, heart rate and location that have expired at `now`. */
 export function applyExpiry(friend, now) {
+	const historyExpiries = getHistoryExpiries(friend);
 	return removeUnsharedData({
 		...friend,
 		access: expireSharing(friend.access, now),
 		policy: expireSharing(friend.policy, now),
 		status: friend.status?.expiresAt > now ? friend.status : undefined,
 		trip: friend.trip && getTripExpiry(friend.trip) > now ? friend.trip : undefined,
+		heartRate: historyExpiries.heartRate > now ? friend.heartRate : undefined,
+		location: historyExpiries.location > now ? friend.location : undefined,
 	});
+}
+
+function listExpiries(friend) {
+	const { access, policy, status, trip } = friend;
+	return [
+		status?.expiresAt,
+		trip && getTripExpiry(trip),
+		...Object.values(getHistoryExpiries(friend)),
+		...TIMED_SHARING_TYPES.flatMap((type) => [access[`${type}EndsAt`], policy[`${type}EndsAt`]]),
+	];
 }
 
 /** Returns the earliest instant at which `applyExpiry` changes one of `friends`, or Infinity. */
 export function findNextExpiry(friends) {
-	const instants = friends.flatMap(({ access, policy, status, trip }) => [
-		status?.expiresAt,
-		trip && getTripExpiry(trip),
-		...TIMED_SHARING_TYPES.flatMap((type) => [access[`${type}EndsAt`], policy[`${type}EndsAt`]]),
-	]);
-	return Math.min(...instants.filter(Boolean));
+	return Math.min(...friends.flatMap(listExpiries).filter(Boolean));
 }
 
 const nameCollator = new Intl.Collator();

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/constants/time';
+import { DAY_MS, HOUR_MS } from '@/constants/time';
 import { buildFriend, NOTHING_SHARED } from '@/jest/builders';
 import {
 	applyExpiry,
@@ -71,6 +71,23 @@ describe('expiry', () => {
 		[300, Infinity],
 	])('at %d, the next expiry is %d', (now, expected) => {
 		expect(findNextExpiry([applyExpiry(friend, now)])).toBe(expected);
+	});
+});
+
+describe.each([
+	['heartRate', { value: 72, measuredAt: 100 }, 7],
+	['location', LOCATION, 90],
+])('a cached %s', (type, value, historyDays) => {
+	const friend = buildFriend({ access: { [type]: true }, [type]: value, historyDays });
+	const expiresAt = 100 + historyDays * DAY_MS;
+
+	test('expires exactly when it leaves the history window', () => {
+		expect(applyExpiry(friend, expiresAt - 1)[type]).toBe(value);
+		expect(applyExpiry(friend, expiresAt)[type]).toBeUndefined();
+	});
+
+	test('sets the next expiry', () => {
+		expect(findNextExpiry([friend])).toBe(expiresAt);
 	});
 });
 
