@@ -16,6 +16,7 @@ import { useStore } from 'zustand';
 import { AppTheme } from '@/components/shell/AppTheme';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { ToastHost } from '@/components/shell/ToastHost';
+import { DialogBackground } from '@/components/ui/DialogBackground';
 import { useApp } from '@/hooks/useApp';
 
 export { ErrorBoundary };
@@ -40,16 +41,18 @@ export default function RootLayout() {
 		<GestureHandlerRootView style={{ flex: 1 }}>
 			<KeyboardProvider>
 				<AppTheme>
-					<Stack screenOptions={{ headerShown: false }}>
-						<Stack.Protected guard={Boolean(account)}>
-							<Stack.Screen name="(account)" />
-						</Stack.Protected>
-						<Stack.Protected guard={!account}>
-							<Stack.Screen name="(auth)" />
-						</Stack.Protected>
-						{/* The paywall sheet links here, and iOS would push a card behind an open sheet. */}
-						<Stack.Screen name="legal/[name]" options={{ presentation: 'modal' }} />
-					</Stack>
+					<DialogBackground>
+						<Stack screenOptions={{ headerShown: false }}>
+							<Stack.Protected guard={Boolean(account)}>
+								<Stack.Screen name="(account)" />
+							</Stack.Protected>
+							<Stack.Protected guard={!account}>
+								<Stack.Screen name="(auth)" />
+							</Stack.Protected>
+							{/* The paywall sheet links here, and iOS would push a card behind an open sheet. */}
+							<Stack.Screen name="legal/[name]" options={{ presentation: 'modal' }} />
+						</Stack>
+					</DialogBackground>
 					<PortalHost />
 					<ToastHost />
 				</AppTheme>

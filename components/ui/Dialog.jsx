@@ -6,6 +6,7 @@ import { ThemeScope } from '@/components/shell/ThemeScope';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from './Button';
+import { useHideBackground } from './DialogBackground';
 import { SampleDataBanner } from './SampleDataBanner';
 import { Text } from './Text';
 import { WindowOverlay } from './WindowOverlay';
@@ -16,6 +17,7 @@ import { WindowOverlay } from './WindowOverlay';
  */
 export function Dialog({ isOpen, onClose, title, message, cancelLabel = 'Cancel', children }) {
 	const theme = useTheme();
+	useHideBackground(isOpen);
 
 	// The keyboard would cover the choices.
 	useEffect(() => {
