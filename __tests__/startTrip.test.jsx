@@ -129,6 +129,18 @@ test('Work is remembered after a relaunch', async () => {
 	expect(await findButton('Start · about 26 min')).toBeEnabled();
 });
 
+test('a saved Home can be removed', async () => {
+	await renderStartTrip();
+	await pressButton('Set Home');
+	await pressButton('Save as Home');
+	await pressButton('Home');
+	await pressButton('Move the pin');
+
+	await pressButton('Remove Home');
+
+	expect(await findButton('Set Home')).toBeOnTheScreen();
+});
+
 test('the last destination is offered again', async () => {
 	const { server } = await renderStartTrip();
 	await chooseTower();

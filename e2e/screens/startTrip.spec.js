@@ -36,6 +36,10 @@ test('start trip, step by step', async ({ members, openPhone }) => {
 	await page.getByRole('button', { name: 'Home', exact: true }).click();
 	await captureScreen(page, 'start-trip-too-close');
 
+	await page.getByRole('button', { name: 'Move the pin' }).click();
+	await captureScreen(page, 'start-trip-edit-home');
+	await page.getByRole('button', { name: 'Cancel' }).click();
+
 	await chooseUnionStation(page);
 	await page.getByRole('checkbox').first().click();
 	await expect(page.getByRole('button', { name: 'Start · about' })).toBeEnabled();

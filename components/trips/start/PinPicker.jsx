@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { BaseMap } from '@/components/map/BaseMap';
 import { DestinationMarker, DotMarker } from '@/components/map/markers';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useAccount } from '@/hooks/useAccount';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -33,8 +35,12 @@ function PinPickerHeader({ title, onCancel }) {
 	);
 }
 
-/** Chooses a destination of `kind` ("pin", "home" or "work") on a map, starting at `destination`. */
-export function PinPicker({ kind, initialName, destination, onChoose, onCancel }) {
+/**
+ * Chooses a destination of `kind` ("pin", "home" or "work") on a map, starting at `destination`.
+ * `onRemove` deletes the saved Home or Work.
+ */
+export function PinPicker({ kind, initialName, destination, onChoose, onRemove, onCancel }) {
+	const isSaved = useStore(useAccount().trips.store, (saved) => Boolean(saved[kind]));
 	const position = useOwnPosition();
 	const savedName = SAVED_DESTINATION_NAMES[kind];
 	const [pin, setPin] = useState(destination ?? (savedName ? position : null));
@@ -69,6 +75,7 @@ export function PinPicker({ kind, initialName, destination, onChoose, onCancel }
 				disabled={!pin}
 				onPress={submitPin}
 			/>
+			{isSaved && <Button variant="destructive" label={`Remove ${savedName}`} onPress={onRemove} />}
 		</>
 	);
 	return (

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/hooks/useAccount';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { useAccountAction } from '@/hooks/usePreview';
-import { isAtDestination, isSavedDestination } from '@/lib/destinations';
+import { isAtDestination, isSavedDestination, SAVED_DESTINATION_NAMES } from '@/lib/destinations';
 import { showToast } from '@/lib/toast';
 
 import { BackgroundLocationHint } from './BackgroundLocationHint';
@@ -65,6 +65,13 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 		}
 	}
 
+	function removeSavedDestination() {
+		trips.store.setState({ [pinKind]: null });
+		showToast(`${SAVED_DESTINATION_NAMES[pinKind]} removed`);
+		changeSearchText('');
+		setPinKind(null);
+	}
+
 	function showStartedTrip() {
 		adapters.haptics.playSuccess();
 		router.dismissTo('/map');
@@ -77,6 +84,7 @@ export function StartTripForm({ friends, friendId, startTrip }) {
 				initialName={destination && isSavedDestination(destination) ? '' : searchText}
 				destination={destination}
 				onChoose={choosePin}
+				onRemove={removeSavedDestination}
 				onCancel={() => setPinKind(null)}
 			/>
 		);
