@@ -8,7 +8,10 @@ const SCALE_STEPS = [1, 10, 100, 1000, 10_000, 100_000].flatMap((magnitude) =>
 	[1, 2, 3, 4, 5].map((factor) => factor * magnitude),
 );
 const SECTION_COUNTS = [2, 3, 4];
-const MIN_SCALE_SPAN = 4;
+const MAX_SPO2 = 100;
+
+/** The smallest span of each metric's scale, so that a small variation is not magnified. */
+const MIN_SCALE_SPANS = { hr: 20, restingHr: 20, steps: 1000, sleepMin: 240, spo2: 10, bp: 20 };
 
 /**
  * Returns one column per period of `range`, with or without readings. `points` has an item per
@@ -31,14 +34,19 @@ export function buildColumns({ startDate, series }, range) {
 
 /**
  * Returns the round `{ min, max, ticks }` that enclose `points` most tightly, with the fewest
- * ticks. The scale of a total starts at 0.
+ * ticks and at least the minimum span of `metric`. The scale of a total starts at 0.
  */
 export function buildScale(metric, points) {
 	const unit = metric === 'sleepMin' ? HOUR_MS / MINUTE_MS : 1;
-	const highest = Math.max(MIN_SCALE_SPAN * unit, ...points.map(({ max }) => max));
-	const lowest = TOTAL_METRICS.includes(metric)
+	const minSpan = MIN_SCALE_SPANS[metric];
+	const upperLimit = metric === 'spo2' ? MAX_SPO2 : Infinity;
+	const dataMax = Math.max(0, ...points.map(({ max }) => max));
+	const dataMin = TOTAL_METRICS.includes(metric)
 		? 0
-		: Math.min(highest - MIN_SCALE_SPAN, ...points.map(({ min }) => min - 1));
+		: Math.min(dataMax, ...points.map(({ min }) => min - 1));
+	const centeredMax = (dataMin + dataMax + minSpan) / 2;
+	const highest = Math.min(upperLimit, Math.max(dataMax, centeredMax, minSpan));
+	const lowest = Math.min(dataMin, highest - minSpan);
 
 	const candidates = SCALE_STEPS.flatMap((unitCount) => {
 		const step = unitCount * unit;
@@ -50,7 +58,7 @@ export function buildScale(metric, points) {
 		}));
 	});
 	return candidates
-		.filter(({ max }) => max >= highest && (metric !== 'spo2' || max <= 100))
+		.filter(({ max }) => max >= highest && max <= upperLimit)
 		.reduce((best, scale) => (scale.max - scale.min <= best.max - best.min ? scale : best));
 }
 

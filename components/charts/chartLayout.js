@@ -4,5 +4,5 @@ export const PLOT_TOP = 10;
 /** Room beside the outer columns for marks that are wider than a column. */
 export const PLOT_INSET = 2;
 export const Y_AXIS_WIDTH = 28;
-export const X_AXIS_HEIGHT = 22;
+const X_AXIS_HEIGHT = 22;
 export const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + X_AXIS_HEIGHT;
