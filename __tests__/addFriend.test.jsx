@@ -81,6 +81,26 @@ describe('entering a code', () => {
 		expect(screen.getByLabelText('Friend’s code')).toHaveDisplayValue('WXYZ6789');
 	});
 
+	test('closing the sheet asks before discarding a typed code', async () => {
+		await renderSheet();
+		await typeText('Friend’s code', 'WXYZ');
+
+		await pressButton('Close');
+		await pressButton('Keep editing');
+
+		expect(screen.getByLabelText('Friend’s code')).toHaveDisplayValue('WXYZ');
+	});
+
+	test('"Discard" closes the sheet', async () => {
+		await renderSheet();
+		await typeText('Friend’s code', 'WXYZ');
+
+		await pressButton('Close');
+		await pressButton('Discard');
+
+		await waitFor(() => expect(screen.queryByLabelText('Friend’s code')).toBeNull());
+	});
+
 	test('a request that crosses theirs opens the sharing controls', async () => {
 		const { server } = await renderSheet(
 			{},

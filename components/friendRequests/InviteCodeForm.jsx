@@ -1,7 +1,9 @@
 import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -13,18 +15,24 @@ import { inviteFormSchema } from '@/schemas/invite';
 /** `linkedCode`, the code of an invite link, fills the field. Only the user sends the request. */
 export function InviteCodeForm({ linkedCode = '' }) {
 	const router = useRouter();
-	const { control, handleSubmit, reset, setError } = useZodForm(inviteFormSchema, {
+	const { control, formState, handleSubmit, reset, setError } = useZodForm(inviteFormSchema, {
 		inviteCode: linkedCode,
 	});
 	const hasCode = useWatch({ control, name: 'inviteCode' }) !== '';
 	const sendRequest = useSendFriendRequest();
+	// A request that crosses theirs starts the friendship.
+	const newFriendId = sendRequest.data?.state === 'active' ? sendRequest.data.person.id : null;
+	const hasTypedCode = formState.isDirty && hasCode && !newFriendId;
+
+	// Navigating in `onSuccess` would precede the render that disables `DiscardGuard`.
+	useEffect(() => {
+		if (newFriendId) router.replace(`/friends/${newFriendId}/sharing`);
+	}, [newFriendId, router]);
 
 	function onSuccess({ person, state }) {
 		Keyboard.dismiss();
 		reset({ inviteCode: '' });
-		// A request that crosses theirs starts the friendship.
-		if (state === 'active') router.replace(`/friends/${person.id}/sharing`);
-		else showToast(`Request sent to ${person.displayName}.`);
+		if (state !== 'active') showToast(`Request sent to ${person.displayName}.`);
 	}
 
 	function onError(error) {
@@ -54,6 +62,7 @@ export function InviteCodeForm({ linkedCode = '' }) {
 				isLoading={sendRequest.isPending}
 				onPress={submitCode}
 			/>
+			<DiscardGuard hasChanges={hasTypedCode} title="Discard the code you typed?" />
 		</View>
 	);
 }

@@ -34,6 +34,9 @@ test('add friend without requests', async ({ members, openPhone }) => {
 	await page.getByRole('textbox', { name: 'Friend’s code' }).fill('WXYZ 6789');
 	await pressButton(page, 'Send request');
 	await captureScreen(page, 'add-friend-offline');
+
+	await pressButton(page, 'Close');
+	await captureScreen(page, 'add-friend-discard');
 });
 
 test('add friend with requests', async ({ members, openPhone }) => {
