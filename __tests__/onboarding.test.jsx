@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { BackHandler } from 'react-native';
 
 import { buildProfile, TOKENS } from '@/jest/builders';
@@ -36,6 +37,15 @@ async function signInAgain() {
 	await screen.findByLabelText('Step 1 of 3');
 	return app;
 }
+
+test('the name step leaves the server’s default name out of the field', async () => {
+	const userModel = readFileSync('server/nearbeat/models/users.py', 'utf8');
+	const [, displayName] = userModel.match(/display_name:.*default="(.+)"/);
+
+	await renderApp({ profile: { displayName, isOnboarded: false } });
+
+	expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+});
 
 test('the name step saves the trimmed name and moves on', async () => {
 	const { server } = await renderNewAccount();
