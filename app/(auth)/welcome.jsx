@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { CircleIllustration } from '@/components/welcome/CircleIllustration';
 import { useApp } from '@/hooks/useApp';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 export default function WelcomeScreen() {
 	const router = useRouter();
@@ -20,9 +20,12 @@ export default function WelcomeScreen() {
 	const hasInvite = useStore(useApp().invite, ({ code }) => code !== null);
 	return (
 		<Screen
-			contentClassName={cn('items-center justify-center pt-4', isCompact ? 'gap-4' : 'gap-7')}
+			contentClassName={mergeClassNames(
+				'items-center justify-center pt-4',
+				isCompact ? 'gap-4' : 'gap-7',
+			)}
 			footer={
-				<View className={cn('gap-2.5', !isCompact && 'px-2')}>
+				<View className={mergeClassNames('gap-2.5', !isCompact && 'px-2')}>
 					{hasInvite && (
 						<Banner
 							icon={UserRoundPlus}
@@ -44,7 +47,7 @@ export default function WelcomeScreen() {
 				<Text role="heading" variant="display" className="text-center">
 					Nearbeat
 				</Text>
-				<Text className={cn('text-center text-muted', !isCompact && 'text-heading')}>
+				<Text className={mergeClassNames('text-center text-muted', !isCompact && 'text-heading')}>
 					{
 						'Feel close to the people you love.\nShare your heartbeat and your way home, only with friends you choose.'
 					}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { formatColumnLabel } from '@/lib/chartText';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { CHART_HEIGHT, PLOT_INSET, PLOT_TOP } from './chartLayout';
 
@@ -15,7 +15,10 @@ export function TimeAxis({ columns, columnWidth, range }) {
 			label && (
 				<View
 					key={wallTime}
-					className={cn('absolute justify-end', !isWeek && 'border-l border-border pl-1')}
+					className={mergeClassNames(
+						'absolute justify-end',
+						!isWeek && 'border-l border-border pl-1',
+					)}
 					style={{
 						left: PLOT_INSET + index * columnWidth,
 						top: PLOT_TOP,

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useDraft } from '@/hooks/useDraft';
 import { useNow } from '@/hooks/useNow';
 import { formatMessagePreview } from '@/lib/chats';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { formatMessageTime } from '@/lib/messageTime';
 import { isBlank } from '@/lib/text';
 import { useUnsentMessages } from '@/queries/messages';
@@ -49,14 +49,22 @@ export const ChatCard = memo(function ChatCard({ chat }) {
 					<Text variant="heading" numberOfLines={1} className="flex-1 text-left">
 						{friend.displayName}
 					</Text>
-					<Text variant="caption" className={cn(isUnread && 'font-medium text-tint')}>
+					<Text variant="caption" className={mergeClassNames(isUnread && 'font-medium text-tint')}>
 						{time}
 					</Text>
 				</View>
 				<View className="flex-row items-center gap-2">
-					<Text numberOfLines={1} className={cn('flex-1 text-left', !isUnread && 'text-muted')}>
+					<Text
+						numberOfLines={1}
+						className={mergeClassNames('flex-1 text-left', !isUnread && 'text-muted')}
+					>
 						{label && (
-							<Text className={cn('font-medium', isError ? 'text-destructive' : 'text-warning')}>
+							<Text
+								className={mergeClassNames(
+									'font-medium',
+									isError ? 'text-destructive' : 'text-warning',
+								)}
+							>
 								{`${label}: `}
 							</Text>
 						)}

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { formatMessageDay, formatMessageTime } from '@/lib/messageTime';
 import { formatClockTime } from '@/lib/time';
 
@@ -41,7 +41,7 @@ function Bubble({ message: { kind, body }, isOwn, isFaded, senderName }) {
 				aria-label={spokenText}
 				role="img"
 				allowFontScaling={false}
-				className={cn('text-[44px] leading-[56px]', isFaded && 'opacity-50')}
+				className={mergeClassNames('text-[44px] leading-[56px]', isFaded && 'opacity-50')}
 			>
 				{body}
 			</Text>
@@ -49,11 +49,16 @@ function Bubble({ message: { kind, body }, isOwn, isFaded, senderName }) {
 	}
 	const ownColor = isFaded ? 'bg-primary/30' : 'bg-primary';
 	return (
-		<View className={cn('max-w-[80%] rounded-[20px] px-3.5 py-2', isOwn ? ownColor : 'bg-card')}>
+		<View
+			className={mergeClassNames(
+				'max-w-[80%] rounded-[20px] px-3.5 py-2',
+				isOwn ? ownColor : 'bg-card',
+			)}
+		>
 			<Text
 				selectable
 				accessibilityHint={`From ${senderName}`}
-				className={cn('text-[16px] leading-[22px]', isOwn && !isFaded && 'text-white')}
+				className={mergeClassNames('text-[16px] leading-[22px]', isOwn && !isFaded && 'text-white')}
 			>
 				{body}
 			</Text>
@@ -87,7 +92,7 @@ export const MessageRow = memo(function MessageRow({
 }) {
 	const isQueued = useIsOffline() && status === 'unsent';
 	return (
-		<View className={cn('gap-1 py-[3px]', isOwn ? 'items-end' : 'items-start')}>
+		<View className={mergeClassNames('gap-1 py-[3px]', isOwn ? 'items-end' : 'items-start')}>
 			{hasSeparator && <Separator instant={message.createdAt} />}
 			{message.kind === 'nudge' ? (
 				<NudgeNotice text={isOwn ? `You nudged ${friendName}` : `${friendName} nudged you`} />

@@ -21,7 +21,7 @@ import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { SECOND_MS } from '@/constants/time';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { getNudgeRhythm, startPulses } from '@/lib/nudges';
 import { formatAge, isReadingStale } from '@/lib/time';
 import { useFriend } from '@/queries/circle';
@@ -57,7 +57,7 @@ function HeartbeatValue({ measurement: { value, measuredAt } }) {
 	const isStale = isReadingStale(measuredAt, now);
 	return (
 		<>
-			<Text variant="value" className={cn(isStale && 'text-muted')}>
+			<Text variant="value" className={mergeClassNames(isStale && 'text-muted')}>
 				{Math.round(value)}
 				<Text variant="caption" className="tracking-normal">
 					{' bpm'}
@@ -104,7 +104,7 @@ function NudgeCard({ friendId, onClose }) {
 					onPress={openChat}
 				>
 					<View
-						className={cn(
+						className={mergeClassNames(
 							'items-center justify-center rounded-full',
 							heartRate ? 'h-16 w-16 bg-heart/15' : 'h-11 w-11 bg-tint/15',
 						)}

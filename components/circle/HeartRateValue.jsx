@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNow } from '@/hooks/useNow';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { formatAge, isReadingStale } from '@/lib/time';
 
 /** The latest heart rate with its age. `measurement` is undefined when there is none. */
@@ -32,7 +32,7 @@ export function HeartRateValue({ measurement }) {
 		>
 			<View className="flex-row items-center gap-1.5">
 				<Icon icon={Heart} color={isStale ? 'muted' : 'heart'} size={15} isFilled />
-				<Text variant="value" className={cn(isStale && 'text-muted')}>
+				<Text variant="value" className={mergeClassNames(isStale && 'text-muted')}>
 					{bpm}
 					<Text variant="caption" className="tracking-normal">
 						{' '}

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useHealthState } from '@/hooks/useHealthState';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 function ProgressCard({ progress, isPaused }) {
 	const percent = Math.round(progress * 100);
@@ -28,7 +28,7 @@ function ProgressCard({ progress, isPaused }) {
 			</View>
 			<View className="h-1.5 overflow-hidden rounded-full bg-border">
 				<View
-					className={cn('h-full rounded-full', isPaused ? 'bg-muted' : 'bg-tint')}
+					className={mergeClassNames('h-full rounded-full', isPaused ? 'bg-muted' : 'bg-tint')}
 					style={{ width: `${percent}%` }}
 				/>
 			</View>

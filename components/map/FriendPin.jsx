@@ -10,7 +10,7 @@ import { HOUR_MS } from '@/constants/time';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { formatAge, isReadingStale } from '@/lib/time';
 import { formatSilence, formatTimeLeft, needsAttention } from '@/lib/trips';
 import { useAvatarUri } from '@/queries/avatars';
@@ -50,15 +50,15 @@ function PinChip({ icon, color, text }) {
 
 function PinFace({ friend, otherCount, isSelected, isFaded }) {
 	return (
-		<View className={cn(otherCount > 0 && 'px-3')}>
+		<View className={mergeClassNames(otherCount > 0 && 'px-3')}>
 			<View
-				className={cn(
+				className={mergeClassNames(
 					'rounded-full border-[3px] bg-background',
 					isFaded ? 'border-border' : 'border-white',
 					isSelected && 'border-tint',
 				)}
 			>
-				<View className={cn(isFaded && 'opacity-50')}>
+				<View className={mergeClassNames(isFaded && 'opacity-50')}>
 					<Avatar person={friend} size={FACE_SIZE - 6} />
 				</View>
 			</View>

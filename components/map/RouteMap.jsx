@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useViewSize } from '@/hooks/useViewSize';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { fitCamera } from '@/lib/mapCamera';
 
 import { BaseMap, RouteLine } from './BaseMap';
@@ -24,7 +24,7 @@ export function RouteMap({ points, destination, isInteractive, className }) {
 	const lastPoints = points.slice(-1);
 
 	return (
-		<View className={cn('flex-1 overflow-hidden', className)} onLayout={handleLayout}>
+		<View className={mergeClassNames('flex-1 overflow-hidden', className)} onLayout={handleLayout}>
 			<BaseMap camera={camera} isInteractive={isInteractive}>
 				<RouteLine points={points} />
 				{destination && <RouteLine points={[...lastPoints, destination]} isDashed />}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useAccount } from '@/hooks/useAccount';
 import { useTheme } from '@/hooks/useTheme';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 /** The stacking order of markers. */
 export const MARKER_LAYERS = { dot: 1, destination: 2, friend: 3, prominentFriend: 4 };
@@ -32,7 +32,7 @@ export function DotMarker({ position, label, hasHalo = false }) {
 	const { scheme } = useTheme();
 	return (
 		<Marker position={position} label={label} appearanceKey={scheme} zIndex={MARKER_LAYERS.dot}>
-			<View className={cn('rounded-full', hasHalo && 'bg-tint/25 p-4')}>
+			<View className={mergeClassNames('rounded-full', hasHalo && 'bg-tint/25 p-4')}>
 				<View className="h-5 w-5 rounded-full border-[3px] border-white bg-primary" />
 			</View>
 		</Marker>

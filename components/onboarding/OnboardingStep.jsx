@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 function ProgressDots({ index, count }) {
 	return (
@@ -20,7 +20,7 @@ function ProgressDots({ index, count }) {
 			{Array.from({ length: count }, (_, dotIndex) => (
 				<View
 					key={dotIndex}
-					className={cn(
+					className={mergeClassNames(
 						'h-1.5 rounded-full',
 						dotIndex === index ? 'w-6 bg-tint' : 'w-1.5 bg-muted/40',
 					)}
@@ -69,12 +69,12 @@ export function OnboardingStep({
 				</View>
 			}
 		>
-			<View className={cn('items-center gap-2', isCompact ? 'pb-1' : 'pb-3 pt-2')}>
+			<View className={mergeClassNames('items-center gap-2', isCompact ? 'pb-1' : 'pb-3 pt-2')}>
 				{icon && !isCompact && <IconTile icon={icon} color={iconColor} size={64} />}
 				<Text
 					role="heading"
 					variant={isCompact ? 'value' : 'title'}
-					className={cn('text-center', !isCompact && 'pt-2')}
+					className={mergeClassNames('text-center', !isCompact && 'pt-2')}
 				>
 					{title}
 				</Text>

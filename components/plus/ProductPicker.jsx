@@ -5,7 +5,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { PRODUCT_IDS, PRODUCTS } from '@/constants/billing';
 import { getSavingPercent } from '@/lib/billing';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 function ProductOption({ product, savingPercent, isSelected, ...props }) {
 	const { title, period } = PRODUCTS[product.id];
@@ -16,11 +16,17 @@ function ProductOption({ product, savingPercent, isSelected, ...props }) {
 			role="radio"
 			aria-checked={isSelected}
 			aria-label={`${heading}, ${product.displayPrice} ${period}`}
-			className={cn('flex-1 border-2 px-3 py-2.5', isSelected ? 'border-tint' : 'border-card')}
+			className={mergeClassNames(
+				'flex-1 border-2 px-3 py-2.5',
+				isSelected ? 'border-tint' : 'border-card',
+			)}
 			{...props}
 		>
 			<View className="grow flex-row flex-wrap justify-between gap-x-1">
-				<Text variant="caption" className={cn('font-semibold', isSelected && 'text-foreground')}>
+				<Text
+					variant="caption"
+					className={mergeClassNames('font-semibold', isSelected && 'text-foreground')}
+				>
 					{title}
 				</Text>
 				{saving && (

@@ -4,7 +4,7 @@ import { PersonSummary } from '@/components/circle/PersonSummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { getOwnHistoryDays } from '@/lib/readings';
 import { useProfile } from '@/queries/profile';
 import { useLatestReadings } from '@/queries/readings';
@@ -19,7 +19,7 @@ function DetailLabel({ type, isShared = true, text }) {
 	return (
 		<View className="max-w-full flex-row items-center gap-1.5">
 			<Icon icon={icon} color={isShared ? iconColor : 'muted'} size={14} />
-			<Text variant="caption" className={cn('shrink', isShared && 'text-foreground')}>
+			<Text variant="caption" className={mergeClassNames('shrink', isShared && 'text-foreground')}>
 				{text}
 			</Text>
 		</View>

@@ -10,7 +10,7 @@ import { SHARING_TYPES } from '@/constants/sharing';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsUnsaved } from '@/hooks/useIsUnsaved';
 import { useTheme } from '@/hooks/useTheme';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { useSetSharing, useSharePolicy } from '@/queries/sharing';
 
 import { SHARING_LABELS } from './sharingLabels';
@@ -59,7 +59,7 @@ export const SharingMatrixRow = memo(function SharingMatrixRow({ friend, isLast 
 	const isUnsaved = useIsUnsaved(Object.keys(unsentChange).length > 0);
 
 	return (
-		<View className={cn('bg-card', isLast && 'rounded-b-card')}>
+		<View className={mergeClassNames('bg-card', isLast && 'rounded-b-card')}>
 			<View className="mx-3.5 h-px bg-border" />
 			<View className="flex-row items-center pr-1.5">
 				<Pressable

@@ -10,7 +10,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/hooks/useApp';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { useUnreadCount } from '@/queries/chats';
 
 const TABS = [
@@ -36,7 +36,10 @@ function Tab({ label, icon, unreadCount, isSelected, onPress }) {
 			</View>
 			<Text
 				maxFontSizeMultiplier={1.1}
-				className={cn('font-medium text-micro', isSelected ? 'text-tint' : 'text-muted')}
+				className={mergeClassNames(
+					'font-medium text-micro',
+					isSelected ? 'text-tint' : 'text-muted',
+				)}
 			>
 				{label}
 			</Text>

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 // prettier-ignore
 const EMOJIS = [
@@ -23,7 +23,7 @@ export function EmojiGrid({ value, onChange }) {
 					role="radio"
 					aria-checked={emoji === value}
 					aria-label={emoji}
-					className={cn(
+					className={mergeClassNames(
 						'h-[52px] w-[16.6%] items-center justify-center rounded-[10px] border-2 active:opacity-60',
 						emoji === value ? 'border-tint bg-tint/15' : 'border-transparent',
 					)}

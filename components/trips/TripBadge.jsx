@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { formatSilence, formatTimeLeft, needsAttention } from '@/lib/trips';
 
 import { TRAVEL_MODES } from './travelModes';
@@ -13,7 +13,7 @@ export function TripBadge({ trip }) {
 	const now = useNow();
 	const isWarning = needsAttention(trip, now);
 	const silence = formatSilence(trip, now);
-	const textClassName = cn('font-semibold', isWarning ? 'text-warning' : 'text-tint');
+	const textClassName = mergeClassNames('font-semibold', isWarning ? 'text-warning' : 'text-tint');
 	return (
 		<View className="max-w-full rounded-card bg-background px-2.5 py-1.5">
 			<View className="flex-row items-center">
@@ -22,13 +22,17 @@ export function TripBadge({ trip }) {
 					color={isWarning ? 'warning' : 'tint'}
 					size={13}
 				/>
-				<Text variant="caption" numberOfLines={1} className={cn('shrink pl-1.5', textClassName)}>
+				<Text
+					variant="caption"
+					numberOfLines={1}
+					className={mergeClassNames('shrink pl-1.5', textClassName)}
+				>
 					{trip.destName}
 				</Text>
 				<Text
 					variant="caption"
 					maxFontSizeMultiplier={1.3}
-					className={cn('shrink-0', textClassName)}
+					className={mergeClassNames('shrink-0', textClassName)}
 				>
 					{` · ${formatTimeLeft(trip, now)}`}
 				</Text>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { formatEta, formatTimeLeft, isTripLate } from '@/lib/trips';
 
 /** `title` beside the time left of `trip`, above `subtitle` beside its arrival time. */
@@ -20,7 +20,7 @@ export function TripHeadline({ trip, now, title, subtitle, isCompact = false }) 
 				<Text
 					variant={isLate || isCompact ? 'body' : 'value'}
 					maxFontSizeMultiplier={1.4}
-					className={cn('shrink-0 font-bold', isLate ? 'text-warning' : 'text-tint')}
+					className={mergeClassNames('shrink-0 font-bold', isLate ? 'text-warning' : 'text-tint')}
 				>
 					{formatTimeLeft(trip, now)}
 				</Text>

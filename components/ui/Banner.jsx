@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -11,7 +11,7 @@ export function Banner({ icon, color = 'warning', title, message, action, classN
 	return (
 		<View
 			role="status"
-			className={cn(
+			className={mergeClassNames(
 				'flex-row items-center gap-2 rounded-[10px] bg-card pl-3',
 				!action && 'pr-3',
 				className,

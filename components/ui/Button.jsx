@@ -2,7 +2,7 @@ import { cva } from 'class-variance-authority';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -45,7 +45,11 @@ export function Button({
 			aria-label={label}
 			aria-busy={isLoading}
 			disabled={disabled || isLoading}
-			className={cn(buttonVariants({ variant, size }), disabled && 'opacity-40', className)}
+			className={mergeClassNames(
+				buttonVariants({ variant, size }),
+				disabled && 'opacity-40',
+				className,
+			)}
 			{...props}
 		>
 			{isLoading ? (
@@ -55,7 +59,7 @@ export function Button({
 			)}
 			<Text
 				variant="heading"
-				className={cn('shrink text-center', size === 'small' && 'text-body')}
+				className={mergeClassNames('shrink text-center', size === 'small' && 'text-body')}
 				style={{ color: colors[color] }}
 			>
 				{label}

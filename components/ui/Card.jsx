@@ -1,16 +1,16 @@
 import { Pressable, View } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 /** With `onPress`, the whole card is a button. */
 export function Card({ className, onPress, ...props }) {
-	const cardClassName = cn('rounded-card bg-card p-3.5', className);
+	const cardClassName = mergeClassNames('rounded-card bg-card p-3.5', className);
 	if (!onPress) return <View className={cardClassName} {...props} />;
 	return (
 		<Pressable
 			role="button"
 			onPress={onPress}
-			className={cn(cardClassName, 'active:opacity-70')}
+			className={mergeClassNames(cardClassName, 'active:opacity-70')}
 			{...props}
 		/>
 	);

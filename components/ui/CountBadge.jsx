@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { Text } from './Text';
 
@@ -10,7 +10,7 @@ export function CountBadge({ count, className }) {
 	return (
 		<View
 			aria-hidden
-			className={cn(
+			className={mergeClassNames(
 				'pointer-events-none h-5 min-w-5 items-center justify-center rounded-full bg-primary px-1.5',
 				className,
 			)}

@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { Icon } from './Icon';
 
@@ -10,7 +10,7 @@ export function IconButton({ icon, label, color, iconSize = 22, className, ...pr
 		<Pressable
 			role="button"
 			aria-label={label}
-			className={cn(
+			className={mergeClassNames(
 				'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
 				props.disabled && 'opacity-40',
 				className,

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -38,7 +38,7 @@ export function ListRow({
 	const hasChevron = Boolean(onPress) && trailing === undefined && !isDestructive;
 	return (
 		<Row
-			className={cn(
+			className={mergeClassNames(
 				'min-h-[52px] flex-row items-center gap-3 px-3.5 py-2.5',
 				onPress && 'active:bg-border/60',
 				props.disabled && 'opacity-50',
@@ -50,7 +50,12 @@ export function ListRow({
 		>
 			{icon ? <IconTile icon={icon} color={iconColor} /> : leading}
 			<View className="flex-1 gap-0.5">
-				<Text className={cn('font-medium text-heading', isDestructive && 'text-destructive')}>
+				<Text
+					className={mergeClassNames(
+						'font-medium text-heading',
+						isDestructive && 'text-destructive',
+					)}
+				>
 					{title}
 				</Text>
 				{Boolean(description) && <Text variant="caption">{description}</Text>}

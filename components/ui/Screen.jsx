@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '@/hooks/useAccount';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
@@ -62,7 +62,9 @@ export function Screen({
 						contentContainerStyle={{ flexGrow: 1 }}
 						refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
 					>
-						<View className={cn('grow gap-2.5 px-4 pb-4', contentClassName)}>{children}</View>
+						<View className={mergeClassNames('grow gap-2.5 px-4 pb-4', contentClassName)}>
+							{children}
+						</View>
 					</KeyboardAwareScrollView>
 				) : (
 					<View className="flex-1">{children}</View>

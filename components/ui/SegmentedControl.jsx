@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,7 +22,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
 						onPress={() => onChange(option.value)}
 					>
 						<View
-							className={cn(
+							className={mergeClassNames(
 								'grow flex-row items-center justify-center gap-1 rounded-lg',
 								isSelected && 'bg-background',
 							)}
@@ -34,7 +34,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
 								variant="caption"
 								numberOfLines={1}
 								maxFontSizeMultiplier={1.3}
-								className={cn('shrink font-semibold', isSelected && 'text-foreground')}
+								className={mergeClassNames('shrink font-semibold', isSelected && 'text-foreground')}
 							>
 								{option.label}
 							</Text>

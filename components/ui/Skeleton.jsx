@@ -1,18 +1,23 @@
 import { View } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { Card } from './Card';
 
 /** A grey shape that stands where content will appear. */
 export function Skeleton({ className }) {
-	return <View className={cn('rounded-md bg-border', className)} />;
+	return <View className={mergeClassNames('rounded-md bg-border', className)} />;
 }
 
 /** Announces its skeleton `children` as loading. */
 export function SkeletonGroup({ className, children }) {
 	return (
-		<View accessible role="progressbar" aria-label="Loading" className={cn('gap-2.5', className)}>
+		<View
+			accessible
+			role="progressbar"
+			aria-label="Loading"
+			className={mergeClassNames('gap-2.5', className)}
+		>
 			{children}
 		</View>
 	);

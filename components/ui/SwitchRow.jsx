@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useApp } from '@/hooks/useApp';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { ListRow } from './List';
 
@@ -14,7 +14,7 @@ function SwitchTrack({ isOn }) {
 	}));
 	return (
 		<View
-			className={cn(
+			className={mergeClassNames(
 				'h-[31px] w-[51px] items-start rounded-full p-0.5',
 				isOn ? 'bg-success' : 'bg-muted/40',
 			)}

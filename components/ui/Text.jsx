@@ -1,7 +1,7 @@
 import { cva } from 'class-variance-authority';
 import { Text as NativeText } from 'react-native';
 
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 const textVariants = cva('text-left font-normal text-foreground', {
 	variants: {
@@ -26,7 +26,7 @@ const LARGE_VARIANTS = ['display', 'title', 'value', 'subtitle'];
 export function Text({ variant, className, ...props }) {
 	return (
 		<NativeText
-			className={cn(textVariants({ variant }), className)}
+			className={mergeClassNames(textVariants({ variant }), className)}
 			maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : MAX_FONT_SCALE}
 			{...props}
 		/>

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -40,7 +40,7 @@ export function TextField({ control, name, label, hint, className, onChangeText,
 				keyboardAppearance={scheme}
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				placeholderTextColor={colors.muted}
-				className={cn(
+				className={mergeClassNames(
 					'min-h-[50px] rounded-card border bg-card px-4 py-3 font-normal text-[17px] text-foreground outline-none',
 					error ? 'border-destructive' : 'border-transparent focus:border-tint',
 					className,

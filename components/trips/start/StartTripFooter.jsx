@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/Text';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
-import { cn } from '@/lib/cn';
+import { mergeClassNames } from '@/lib/classNames';
 import { isAtDestination } from '@/lib/destinations';
 import { getErrorMessage } from '@/lib/errors';
 import { formatTravelTime } from '@/lib/trips';
@@ -28,7 +28,7 @@ export function StartTripFooter({ destination, mode, hasFollowers, startTrip, on
 			<Text
 				role={errorMessage ? 'alert' : undefined}
 				variant="caption"
-				className={cn('text-center', errorMessage && 'text-destructive')}
+				className={mergeClassNames('text-center', errorMessage && 'text-destructive')}
 			>
 				{errorMessage ?? note}
 			</Text>

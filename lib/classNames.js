@@ -3,7 +3,7 @@ import { extendTailwindMerge } from 'tailwind-merge';
 
 import typography from '@/constants/typography.json';
 
-const mergeClasses = extendTailwindMerge({
+const resolveConflicts = extendTailwindMerge({
 	extend: {
 		theme: { borderRadius: ['card'] },
 		classGroups: { 'font-size': [{ text: Object.keys(typography.fontSize) }] },
@@ -11,6 +11,6 @@ const mergeClasses = extendTailwindMerge({
 });
 
 /** Joins class names; of two that set the same style, the later wins. */
-export function cn(...classNames) {
-	return mergeClasses(clsx(classNames));
+export function mergeClassNames(...classNames) {
+	return resolveConflicts(clsx(classNames));
 }
