@@ -2,7 +2,12 @@ import { useStore } from 'zustand';
 
 import { PanelButton, PanelSection } from './controls';
 
-const OUTCOME_LABELS = { succeed: 'Succeed', cancel: 'Cancel', fail: 'Fail', pending: 'Pending' };
+const OUTCOME_LABELS = {
+	succeed: 'Succeeds',
+	cancel: 'Is cancelled',
+	fail: 'Fails',
+	pending: 'Stays pending',
+};
 
 export function BillingControls({ fakes: { billing } }) {
 	const { outcome, isAvailable, pendingPurchase } = useStore(billing.store);
