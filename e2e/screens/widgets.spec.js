@@ -21,7 +21,7 @@ test('widgets with data', async ({ members, openPhone }) => {
 	await expect(page.getByRole('radio', { name: 'Jonas' })).toBeChecked();
 	await captureScreen(page, 'widgets-friend-choice');
 
-	await page.getByRole('button', { name: 'Cancel' }).click();
+	await page.getByRole('button', { name: 'Cancel', exact: true }).click();
 	await page.getByRole('button', { name: 'Show home screen' }).click();
 	await expect(findWidget(page, 'FriendDistance')).toContainText('as of');
 	await expect(findWidget(page, 'HeartRate')).toContainText('bpm');
